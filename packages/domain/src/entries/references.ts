@@ -1,0 +1,25 @@
+import type { EntryField, EntryFields } from '../model/entry';
+import type { MasterEntity } from '../model/masterRecords';
+
+export interface EntryReference {
+  entity: MasterEntity;
+  id: string;
+  field: EntryField;
+}
+
+const REFERENCE_FIELDS = [
+  ['productId', 'product'],
+  ['inputProductId', 'product'],
+  ['accountId', 'account'],
+  ['toAccountId', 'account'],
+  ['customerId', 'customer'],
+  ['loanId', 'loan'],
+  ['workerIds', 'worker'],
+] as const;
+
+/** Returns the master records that an entry, or a change to one, refers to. Ids are in lower case. */
+export function getEntryReferences(fields: Partial<EntryFields>): EntryReference[] {
+  return REFERENCE_FIELDS.flatMap(([field, entity]) =>
+    [fields[field] ?? []].flat().map((id) => ({ entity, id: id.toLowerCase(), field })),
+  );
+}
