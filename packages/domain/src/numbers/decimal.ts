@@ -5,6 +5,11 @@ const IntegerBig = Big();
 IntegerBig.DP = 0;
 IntegerBig.RM = Big.roundHalfUp;
 
+function toNumber(value: Big): number {
+  // Adding 0 turns -0, which a small negative value rounds to, into 0.
+  return value.toNumber() + 0;
+}
+
 /** Rounds the exact quotient once, half up. */
 export function divideAndRound(
   dividend: Big.BigSource,
@@ -12,12 +17,12 @@ export function divideAndRound(
   decimalCount: number,
 ): number {
   const scaledQuotient = new IntegerBig(dividend).times(`1e${decimalCount}`).div(divisor);
-  return scaledQuotient.times(`1e-${decimalCount}`).toNumber();
+  return toNumber(scaledQuotient.times(`1e-${decimalCount}`));
 }
 
 /** Rounds the exact product once, half up. */
 export function multiplyAndRound(left: Big.BigSource, right: Big.BigSource, decimalCount: number): number {
-  return new Big(left).times(right).round(decimalCount, Big.roundHalfUp).toNumber();
+  return toNumber(new Big(left).times(right).round(decimalCount, Big.roundHalfUp));
 }
 
 /** Returns `value × scale`, where `scale` is a power of ten that makes the result an integer. */

@@ -5,13 +5,15 @@ export interface ParsedNumber {
 }
 
 const MINUS_SIGNS = /^[−–—]/;
-const GROUP_SPACING = /[\s'’]/g;
+const PLUS_SIGN = /^\+(?=[\d.,])/;
+// Text copied from a messenger or a bank's app may carry zero-width spaces and direction marks.
+const GROUP_SPACING = /[\s'’\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const UNGROUPED_NUMBER = /^(-?\d*)(?:[.,](\d*))?$/;
 const COMMA_GROUPED_NUMBER = /^(-?[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
 const DOT_GROUPED_NUMBER = /^(-?[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/;
 
-function removeSpacing(text: string): string {
-  return text.replace(GROUP_SPACING, '').replace(MINUS_SIGNS, '-');
+function compactNumberText(text: string): string {
+  return text.replace(GROUP_SPACING, '').replace(MINUS_SIGNS, '-').replace(PLUS_SIGN, '');
 }
 
 /**
@@ -19,7 +21,7 @@ function removeSpacing(text: string): string {
  * decimal mark; repeated ones group thousands.
  */
 export function parseNumberText(text: string): ParsedNumber | null {
-  const compactText = removeSpacing(text);
+  const compactText = compactNumberText(text);
   const match =
     UNGROUPED_NUMBER.exec(compactText) ??
     COMMA_GROUPED_NUMBER.exec(compactText) ??
@@ -38,7 +40,7 @@ export function groupDigits(digits: string, separator: string): string {
 
 /** Groups the integer digits of `text` with spaces while it is typed. Other text is returned unchanged. */
 export function groupNumberText(text: string): string {
-  const compactText = removeSpacing(text);
+  const compactText = compactNumberText(text);
   if (!UNGROUPED_NUMBER.test(compactText)) return text;
   return compactText.replace(/^-?\d+/, (integerPart) => groupDigits(integerPart, ' '));
 }

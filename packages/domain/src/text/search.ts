@@ -31,7 +31,7 @@ export function getSearchTerms(query: string): string[] {
     normalizeSearchText(query)
       .split(' ')
       // A final `y` may be the start of a `ye` that normalization removed: `aliy` must match `Aliyev`.
-      .map((term) => term.replace(/(.)y$/, '$1'))
+      .map((term) => term.replace(/y$/, ''))
       .filter((term) => term !== '')
   );
 }
