@@ -6,7 +6,7 @@ import { calculateSaleAmount } from '../numbers/money';
 import { convertQuantity, convertToTonnes, getAllowedUnits, getStockUnit } from '../numbers/units';
 import type { ValidationReason } from '../validation/reasons';
 
-type Measurements = Pick<Entry, 'unit' | 'bagKg' | 'density' | 'bags' | 'tonnes' | 'stockUnit'>;
+export type Measurements = Pick<Entry, 'unit' | 'bagKg' | 'density' | 'bags' | 'tonnes' | 'stockUnit'>;
 
 const NO_MEASUREMENTS: Measurements = {
   unit: null,

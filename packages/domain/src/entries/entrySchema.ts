@@ -1,61 +1,77 @@
-import { array, boolean, number, object, type ObjectSchema } from 'yup';
+import { array, object, type MixedSchema, type ObjectSchema } from 'yup';
 
 import { assertNoIssues } from '../errors';
 import { MAX_WORKER_COUNT } from '../limits';
-import { EXPENSE_CATEGORIES, type EntryFields, type EntryKind } from '../model/entry';
+import { ENTRY_KINDS, EXPENSE_CATEGORIES, type EntryFields, type EntryKind } from '../model/entry';
 import { UNITS } from '../model/masterRecords';
 import {
   bagKgSchema,
   densitySchema,
+  integerRule,
   positiveMoneySchema,
   positiveQuantitySchema,
+  signedMoneySchema,
   signedQuantitySchema,
   tripCountSchema,
 } from '../validation/numberSchemas';
-import { castFields, createRule } from '../validation/parseFields';
+import { castFields, createRule, parseFields } from '../validation/parseFields';
+import { booleanSchema, WRONG_TYPE_REASON } from '../validation/primitiveSchemas';
 import {
+  castToUpperCase,
+  createEnumSchema,
   dateSchema,
+  divisionSchema,
   hasUniqueItems,
   idSchema,
   nameSchema,
   noteSchema,
-  textSchema,
 } from '../validation/textSchemas';
 import { findKindIssues, type EntryClassification } from './kindIssues';
-import { ENTRY_KIND_RULES } from './kindRules';
+import { ENTRY_KIND_RULES, usesField } from './kindRules';
 
+const kindFieldSchema = object({ kind: createEnumSchema(ENTRY_KINDS).required() });
+const divisionFieldSchema = object({ division: divisionSchema.required() });
+const classificationSchema = kindFieldSchema.concat(divisionFieldSchema);
 const referenceSchema = idSchema.nullable().default(null);
+
+/** Bags are judged as typed, so that `2,000` is refused instead of being read as 2 bags. */
+function createQtySchema(quantitySchema: MixedSchema<number | undefined>): MixedSchema<number | undefined> {
+  return quantitySchema.when('unit', { is: 'bag', then: (schema) => schema.test(integerRule) });
+}
 
 const baseEntrySchema = object({
   date: dateSchema.required(),
   productId: referenceSchema,
-  qty: positiveQuantitySchema.nullable().default(null),
-  unit: textSchema.oneOf(UNITS).nullable().default(null),
+  qty: createQtySchema(positiveQuantitySchema).nullable().default(null),
+  unit: createEnumSchema(UNITS).nullable().default(null),
   bagKg: bagKgSchema.nullable().default(null),
   density: densitySchema.nullable().default(null),
   tonnes: positiveQuantitySchema.nullable().default(null),
   trips: tripCountSchema.nullable().default(null),
   price: positiveMoneySchema.nullable().default(null),
-  priceOverride: boolean().default(false),
-  amount: number().default(0),
+  priceOverride: booleanSchema.transform((value: unknown) => value ?? false).default(false),
+  amount: signedMoneySchema,
   accountId: referenceSchema,
   toAccountId: referenceSchema,
   customerId: referenceSchema,
   workerIds: array(idSchema.required())
-    .ensure()
+    .transform((value: unknown) => value ?? [])
+    .typeError(WRONG_TYPE_REASON)
     .default([])
     .test(createRule('too_many_workers', (workerIds) => workerIds.length <= MAX_WORKER_COUNT))
     .test(createRule('duplicate_items', hasUniqueItems)),
   loanId: referenceSchema,
   inputProductId: referenceSchema,
   inputQty: positiveQuantitySchema.nullable().default(null),
-  expenseCategory: textSchema.oneOf(EXPENSE_CATEGORIES).nullable().default(null),
-  vehiclePlate: nameSchema.uppercase().nullable().default(null),
+  expenseCategory: createEnumSchema(EXPENSE_CATEGORIES).nullable().default(null),
+  vehiclePlate: nameSchema.transform(castToUpperCase).nullable().default(null),
   reason: noteSchema.nullable().default(null),
   note: noteSchema.nullable().default(null),
 });
 const moneyEntrySchema = baseEntrySchema.shape({ amount: positiveMoneySchema.required() });
-const adjustmentSchema = baseEntrySchema.shape({ qty: signedQuantitySchema.nullable().default(null) });
+const adjustmentSchema = baseEntrySchema.shape({
+  qty: createQtySchema(signedQuantitySchema).nullable().default(null),
+});
 
 function getEntrySchema(kind: EntryKind): ObjectSchema<EntryFields> {
   if (kind === 'adjustment') return adjustmentSchema;
@@ -64,8 +80,13 @@ function getEntrySchema(kind: EntryKind): ObjectSchema<EntryFields> {
 
 /** A value sent for a calculated field is ignored. */
 function clearCalculatedFields(values: object, kind: EntryKind): object {
-  if (kind === 'production') return values;
+  if (kind === 'production' || !usesField(kind, 'tonnes')) return values;
   return kind === 'sale' ? { ...values, tonnes: null, amount: 0 } : { ...values, tonnes: null };
+}
+
+/** @throws FieldValidationError */
+export function parseEntryClassification(values: object): EntryClassification {
+  return parseFields(classificationSchema, values);
 }
 
 /**
@@ -73,8 +94,14 @@ function clearCalculatedFields(values: object, kind: EntryKind): object {
  * @throws FieldValidationError
  */
 export function parseEntryFields(values: EntryClassification, today: string): EntryFields {
-  const schema = getEntrySchema(values.kind);
-  const { fields, issues } = castFields(schema, clearCalculatedFields(values, values.kind), { today });
-  assertNoIssues([...issues, ...findKindIssues(fields, values)]);
+  const { kind } = parseFields(kindFieldSchema, values);
+  // A form may have no division chosen yet. That issue is reported together with the others.
+  const { issues: divisionIssues } = castFields(divisionFieldSchema, values);
+  const { fields, issues } = castFields(getEntrySchema(kind), clearCalculatedFields(values, kind), { today });
+  assertNoIssues([
+    ...divisionIssues,
+    ...issues,
+    ...findKindIssues(fields, { kind, division: values.division }),
+  ]);
   return fields;
 }

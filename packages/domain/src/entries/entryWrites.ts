@@ -2,7 +2,6 @@
 // (`negativeStock`, loan and balance limits, wages of closed periods) is checked by the caller afterwards.
 import { acceptsNewEntries } from '../access/divisions';
 import { assertGrant } from '../access/permissions';
-import { applyChanges, hasChangedField } from '../collections';
 import { FieldValidationError } from '../errors';
 import type { Entry, EntryFields } from '../model/entry';
 import type { Product } from '../model/masterRecords';
@@ -10,7 +9,9 @@ import type { EntryChanges, EntryInput, WriteContext } from '../model/writes';
 import { assertPeriodOpen } from '../periods/periodGuards';
 import { assertNotDeleted, createStoredRecord } from '../records/storedRecord';
 import { deriveEntryFields } from './derivedFields';
-import { parseEntryFields } from './entrySchema';
+import { deriveEditedFields } from './editedFields';
+import { parseEntryClassification, parseEntryFields } from './entrySchema';
+import type { EntryClassification } from './kindIssues';
 import { ENTRY_KIND_RULES } from './kindRules';
 import { resolvePriceOverride } from './priceLimits';
 
@@ -20,9 +21,7 @@ export interface EntryWriteContext extends WriteContext {
   closedPeriodIds: ReadonlySet<string>;
 }
 
-const TONNES_SOURCE_FIELDS = ['productId', 'qty', 'unit', 'bagKg', 'density'] as const;
-
-function assertDivisionAccepts({ kind, division }: EntryInput, { business }: WriteContext): void {
+function assertDivisionAccepts({ kind, division }: EntryClassification, { business }: WriteContext): void {
   if (!ENTRY_KIND_RULES[kind].divisions.includes(division)) {
     throw new FieldValidationError([{ field: 'division', reason: 'division_not_allowed' }]);
   }
@@ -34,34 +33,22 @@ function assertDivisionAccepts({ kind, division }: EntryInput, { business }: Wri
 function getPriceOverride(
   sale: EntryFields,
   storedSale: Entry | null,
-  { priceOverride }: EntryChanges,
+  sentFields: EntryChanges,
   { products, member }: EntryWriteContext,
 ): boolean {
   const product = products.find(({ id }) => id === sale.productId);
   if (!product || sale.price === null) return false;
-  return resolvePriceOverride({ sale, storedSale, requestedOverride: priceOverride, product, member });
-}
-
-/** Applies `changes`, first clearing the stored values that came from a field which has now changed. */
-function mergeEntryChanges(entry: Entry, changes: EntryChanges): Entry {
-  const changedEntry = applyChanges(entry, changes);
-  changedEntry.productId = changedEntry.productId?.toLowerCase() ?? null;
-
-  if (changedEntry.productId !== entry.productId) {
-    return applyChanges<Entry>({ ...entry, bagKg: null, density: null, tonnes: null }, changes);
-  }
-  if (hasChangedField(entry, changedEntry, TONNES_SOURCE_FIELDS)) {
-    return applyChanges<Entry>({ ...entry, tonnes: null }, changes);
-  }
-  return changedEntry;
+  const requestedOverride = sentFields.priceOverride === undefined ? undefined : sale.priceOverride;
+  return resolvePriceOverride({ sale, storedSale, requestedOverride, product, member });
 }
 
 /** @throws RuleError */
 export function createEntryRecord(input: EntryInput, context: EntryWriteContext): Entry {
-  const { kind, division } = input;
+  const { kind, division } = parseEntryClassification(input);
   assertGrant(context.member, division, 'create');
-  assertDivisionAccepts(input, context);
-  const fields = deriveEntryFields(kind, parseEntryFields(input, context.today), context.products);
+  assertDivisionAccepts({ kind, division }, context);
+  const parsedFields = parseEntryFields({ ...input, kind, division }, context.today);
+  const fields = deriveEntryFields(kind, parsedFields, context.products);
   assertPeriodOpen(context.closedPeriodIds, division, fields.date);
 
   return {
@@ -82,8 +69,7 @@ export function updateEntryRecord(entry: Entry, changes: EntryChanges, context: 
   assertGrant(context.member, entry.division, 'edit');
   assertNotDeleted('entry', entry);
   assertPeriodOpen(context.closedPeriodIds, entry.division, entry.date);
-  const parsedFields = parseEntryFields(mergeEntryChanges(entry, changes), context.today);
-  const fields = deriveEntryFields(entry.kind, parsedFields, context.products);
+  const fields = deriveEditedFields(entry, changes, context.products, context.today);
   assertPeriodOpen(context.closedPeriodIds, entry.division, fields.date);
 
   return {

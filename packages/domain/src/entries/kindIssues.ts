@@ -1,6 +1,6 @@
 import type { FieldIssue } from '../errors';
 import type { Entry, EntryField, EntryFields } from '../model/entry';
-import { ENTRY_KIND_RULES, requiresWorker } from './kindRules';
+import { ENTRY_KIND_RULES, requiresWorker, usesField } from './kindRules';
 
 export type EntryClassification = Pick<Entry, 'kind' | 'division'>;
 
@@ -12,8 +12,10 @@ const FIELD_DEPENDENCIES: [EntryField, EntryField][] = [
   ['inputQty', 'inputProductId'],
 ];
 
-function hasValue(value: EntryFields[EntryField]): boolean {
-  return Array.isArray(value) ? value.length > 0 : value !== null && value !== false && value !== 0;
+function hasValue(fields: EntryFields, field: EntryField): boolean {
+  if (field === 'workerIds') return fields.workerIds.length > 0;
+  if (field === 'amount') return fields.amount !== 0;
+  return fields[field] !== null && fields[field] !== false;
 }
 
 function findWorkerIssues({ workerIds }: EntryFields, { kind, division }: EntryClassification): FieldIssue[] {
@@ -27,19 +29,17 @@ function findWorkerIssues({ workerIds }: EntryFields, { kind, division }: EntryC
 }
 
 function findMissingFields(fields: EntryFields, { kind }: EntryClassification): FieldIssue[] {
-  const dependencies = FIELD_DEPENDENCIES.filter(([field]) => hasValue(fields[field])).map(
-    ([, other]) => other,
-  );
+  const dependencies = FIELD_DEPENDENCIES.filter(
+    ([field]) => usesField(kind, field) && hasValue(fields, field),
+  ).map(([, other]) => other);
   return [...ENTRY_KIND_RULES[kind].requiredFields, ...dependencies]
-    .filter((field) => !hasValue(fields[field]))
+    .filter((field) => !hasValue(fields, field))
     .map((field) => ({ field, reason: 'required' }));
 }
 
 function findUnusedFields(fields: EntryFields, { kind }: EntryClassification): FieldIssue[] {
-  const { requiredFields, optionalFields } = ENTRY_KIND_RULES[kind];
-  const usedFields: EntryField[] = ['date', 'note', ...requiredFields, ...optionalFields];
   return (Object.keys(fields) as EntryField[])
-    .filter((field) => hasValue(fields[field]) && !usedFields.includes(field))
+    .filter((field) => hasValue(fields, field) && !usesField(kind, field))
     .map((field) => ({ field, reason: 'unused_field' }));
 }
 

@@ -85,6 +85,11 @@ export const ENTRY_KIND_RULES: Record<EntryKind, EntryKindRules> = {
   owner_withdrawal: createEnterpriseMoneyRules(),
 };
 
+export function usesField(kind: EntryKind, field: EntryField): boolean {
+  const { requiredFields, optionalFields } = ENTRY_KIND_RULES[kind];
+  return ['date', 'note', ...requiredFields, ...optionalFields].includes(field);
+}
+
 export function requiresWorker(kind: EntryKind, division: Division): boolean {
   const isQuarrySale = kind === 'sale' && division === 'quarry';
   return isQuarrySale || ENTRY_KIND_RULES[kind].requiredFields.includes('workerIds');

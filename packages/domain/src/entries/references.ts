@@ -17,9 +17,17 @@ const REFERENCE_FIELDS = [
   ['workerIds', 'worker'],
 ] as const;
 
+// References are read before validation, so a value may be blank or of the wrong type.
+function isNonEmptyText(value: unknown): value is string {
+  return typeof value === 'string' && value !== '';
+}
+
 /** Returns the master records that an entry, or a change to one, refers to. Ids are in lower case. */
 export function getEntryReferences(fields: Partial<EntryFields>): EntryReference[] {
   return REFERENCE_FIELDS.flatMap(([field, entity]) =>
-    [fields[field] ?? []].flat().map((id) => ({ entity, id: id.toLowerCase(), field })),
+    [fields[field]]
+      .flat()
+      .filter(isNonEmptyText)
+      .map((id) => ({ entity, id: id.toLowerCase(), field })),
   );
 }

@@ -1,12 +1,13 @@
-import { boolean, object, type ObjectSchema } from 'yup';
+import { object, type ObjectSchema } from 'yup';
 
 import { assertRecordGrant } from '../access/permissions';
 import { applyChanges } from '../collections';
 import { ACCOUNT_TYPES, type Account, type AccountFields } from '../model/masterRecords';
 import type { AccountChanges, AccountInput, WriteContext } from '../model/writes';
-import { openingFigureSchema } from '../validation/numberSchemas';
+import { signedMoneySchema } from '../validation/numberSchemas';
 import { parseFields } from '../validation/parseFields';
-import { nameSchema, textSchema } from '../validation/textSchemas';
+import { booleanSchema } from '../validation/primitiveSchemas';
+import { createEnumSchema, nameSchema } from '../validation/textSchemas';
 import {
   assertNotDeleted,
   assertOpeningFigureEditable,
@@ -16,9 +17,9 @@ import {
 
 const accountSchema: ObjectSchema<AccountFields> = object({
   name: nameSchema.required(),
-  type: textSchema.oneOf(ACCOUNT_TYPES).required(),
-  openingBalance: openingFigureSchema,
-  active: boolean().default(true),
+  type: createEnumSchema(ACCOUNT_TYPES).required(),
+  openingBalance: signedMoneySchema,
+  active: booleanSchema.default(true),
 });
 
 export function parseAccountFields(values: object): AccountFields {

@@ -1,4 +1,4 @@
-import { boolean, object, type ObjectSchema } from 'yup';
+import { object, type ObjectSchema } from 'yup';
 
 import { assertOwner, type MemberAccess } from '../access/permissions';
 import { applyChanges } from '../collections';
@@ -6,37 +6,44 @@ import { FieldValidationError } from '../errors';
 import type { Business, BusinessFields } from '../model/business';
 import { isTimeZone } from '../timeZones';
 import { positiveMoneySchema } from '../validation/numberSchemas';
-import { createRule, parseFields } from '../validation/parseFields';
-import { divisionListSchema, nameSchema, textSchema } from '../validation/textSchemas';
+import { createNestedSchema, createRule, parseFields } from '../validation/parseFields';
+import { booleanSchema } from '../validation/primitiveSchemas';
+import {
+  castToUpperCase,
+  createTextTransform,
+  divisionListSchema,
+  nameSchema,
+  textSchema,
+} from '../validation/textSchemas';
 
 export type BusinessChanges = Partial<BusinessFields>;
 
 const TELEGRAM_CHAT_ID = /^(-?\d{1,16}|@[A-Za-z]\w{3,31})$/;
 
-function castChatId(value: unknown): unknown {
-  return typeof value === 'string' ? value.replace(/\s/g, '').replace(/^[−–—]/, '-') : value;
-}
+const castChatId = createTextTransform((text) => text.replace(/\s/g, '').replace(/^[−–—]/, '-'));
 
 const defaultRateSchema = positiveMoneySchema.nullable();
 
 const businessChangesSchema: ObjectSchema<BusinessChanges> = object({
   name: nameSchema,
-  currency: textSchema.uppercase().test(createRule('invalid_currency', (code) => /^[A-Z]{3}$/.test(code))),
+  currency: textSchema
+    .transform(castToUpperCase)
+    .test(createRule('invalid_currency', (code) => /^[A-Z]{3}$/.test(code))),
   divisions: divisionListSchema.test(createRule('division_required', (divisions) => divisions.length > 0)),
   timeZone: textSchema.test(createRule('invalid_time_zone', isTimeZone)),
   telegramChatId: textSchema
     .transform(castChatId)
     .test(createRule('invalid_chat_id', (chatId) => TELEGRAM_CHAT_ID.test(chatId)))
     .nullable(),
-  defaultRates: object({
-    monthly: defaultRateSchema,
-    daily: defaultRateSchema,
-    trip: defaultRateSchema,
-    tonne: defaultRateSchema,
-  })
-    .optional()
-    .default(undefined),
-  onboardingDismissed: boolean(),
+  defaultRates: createNestedSchema(
+    object({
+      monthly: defaultRateSchema,
+      daily: defaultRateSchema,
+      trip: defaultRateSchema,
+      tonne: defaultRateSchema,
+    }),
+  ),
+  onboardingDismissed: booleanSchema,
 });
 
 /** Validates the fields that are present in `values`. */

@@ -1,11 +1,12 @@
-import { boolean, object, type ObjectSchema } from 'yup';
+import { object, type ObjectSchema } from 'yup';
 
 import { assertGrant, assertRecordGrant } from '../access/permissions';
 import { applyChanges } from '../collections';
 import type { Customer, CustomerFields } from '../model/masterRecords';
 import type { CustomerChanges, CustomerInput, WriteContext } from '../model/writes';
-import { openingFigureSchema } from '../validation/numberSchemas';
+import { signedMoneySchema } from '../validation/numberSchemas';
 import { createRule, parseFields } from '../validation/parseFields';
+import { booleanSchema } from '../validation/primitiveSchemas';
 import { nameSchema, noteSchema } from '../validation/textSchemas';
 import {
   assertNotDeleted,
@@ -26,8 +27,8 @@ const customerSchema: ObjectSchema<CustomerFields> = object({
     .nullable()
     .default(null),
   note: noteSchema.nullable().default(null),
-  openingDebt: openingFigureSchema,
-  active: boolean().default(true),
+  openingDebt: signedMoneySchema,
+  active: booleanSchema.default(true),
 });
 
 export function parseCustomerFields(values: object): CustomerFields {

@@ -1,4 +1,4 @@
-import { boolean, object, type ObjectSchema } from 'yup';
+import { object, type ObjectSchema } from 'yup';
 
 import { assertRecordGrant } from '../access/permissions';
 import { applyChanges } from '../collections';
@@ -6,6 +6,7 @@ import type { Loan, LoanFields } from '../model/masterRecords';
 import type { LoanChanges, LoanInput, WriteContext } from '../model/writes';
 import { interestRateSchema, positiveMoneySchema } from '../validation/numberSchemas';
 import { parseFields } from '../validation/parseFields';
+import { booleanSchema } from '../validation/primitiveSchemas';
 import { dateSchema, nameSchema } from '../validation/textSchemas';
 import { assertNotDeleted, createStoredRecord } from './storedRecord';
 
@@ -14,7 +15,7 @@ const loanSchema: ObjectSchema<LoanFields> = object({
   principal: positiveMoneySchema.required(),
   ratePct: interestRateSchema,
   startDate: dateSchema.required(),
-  active: boolean().default(true),
+  active: booleanSchema.default(true),
 });
 
 export function parseLoanFields(values: object, today: string): LoanFields {

@@ -1,10 +1,17 @@
-import { boolean, mixed, object, string, type ObjectSchema } from 'yup';
+import { object, type ObjectSchema } from 'yup';
 
 import { MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH } from '../limits';
 import type { Division } from '../model/business';
 import type { PartialPermissions } from '../model/member';
-import { createRule, parseFields } from '../validation/parseFields';
-import { countCharacters, divisionSchema, isStorableText, nameSchema } from '../validation/textSchemas';
+import { createNestedSchema, createRule, parseFields } from '../validation/parseFields';
+import { booleanSchema, stringSchema } from '../validation/primitiveSchemas';
+import {
+  castToLowerCase,
+  countCharacters,
+  divisionSchema,
+  isStorableText,
+  nameSchema,
+} from '../validation/textSchemas';
 
 export interface StaffInput {
   name: string;
@@ -31,7 +38,9 @@ function countUtf8Bytes(text: string): number {
 }
 
 // A password is not trimmed: its spaces are part of it.
-const passwordSchema = string()
+const untrimmedTextSchema = stringSchema.test(createRule('required', (text) => text !== ''));
+
+const passwordSchema = untrimmedTextSchema
   .test(createRule('invalid_characters', isStorableText))
   .test(createRule('password_too_short', (text) => countCharacters(text) >= MIN_PASSWORD_LENGTH))
   .test(
@@ -41,28 +50,46 @@ const passwordSchema = string()
     ),
   );
 
+const grantsSchema = createNestedSchema(
+  object({
+    view: booleanSchema,
+    create: booleanSchema,
+    edit: booleanSchema,
+    delete: booleanSchema,
+    export: booleanSchema,
+  }),
+);
+
+const permissionsSchema = createNestedSchema(
+  object({
+    quarry: grantsSchema,
+    crusher: grantsSchema,
+    enterprise: grantsSchema,
+  }),
+);
+
 const staffInputSchema: ObjectSchema<StaffInput> = object({
   name: nameSchema.required(),
   login: nameSchema
-    .lowercase()
+    .transform(castToLowerCase)
     .test(createRule('invalid_login', (login) => !/\s/.test(login)))
     .required(),
-  password: passwordSchema.defined(),
-  permissions: mixed<PartialPermissions>().default({}),
+  password: passwordSchema.required(),
+  permissions: permissionsSchema.default({}),
   divisionId: divisionSchema.nullable().default(null),
 });
 
 const staffChangesSchema: ObjectSchema<StaffChanges> = object({
   name: nameSchema,
   password: passwordSchema,
-  permissions: mixed<PartialPermissions>(),
+  permissions: permissionsSchema,
   divisionId: divisionSchema.nullable(),
-  active: boolean(),
+  active: booleanSchema,
 });
 
 const passwordChangeSchema: ObjectSchema<PasswordChange> = object({
-  currentPassword: string().required(),
-  newPassword: passwordSchema.defined(),
+  currentPassword: untrimmedTextSchema.required(),
+  newPassword: passwordSchema.required(),
 });
 
 export function parseStaffInput(values: object): StaffInput {

@@ -1,4 +1,4 @@
-import { boolean, object, type ObjectSchema } from 'yup';
+import { object, type ObjectSchema } from 'yup';
 
 import { assertOwner, assertRecordGrant } from '../access/permissions';
 import { applyChanges } from '../collections';
@@ -8,15 +8,21 @@ import { UNITS, type Product, type ProductFields } from '../model/masterRecords'
 import type { ProductChanges, ProductInput, WriteContext } from '../model/writes';
 import { bagKgSchema, densitySchema, positiveMoneySchema } from '../validation/numberSchemas';
 import { createRule, parseFields } from '../validation/parseFields';
-import { divisionListSchema, nameSchema, textSchema } from '../validation/textSchemas';
+import { booleanSchema } from '../validation/primitiveSchemas';
+import { createEnumSchema, divisionListSchema, nameSchema } from '../validation/textSchemas';
 import { assertNotDeleted, createStoredRecord, type RecordWriteContext } from './storedRecord';
 
 const PRICE_LIMIT_FIELDS = ['minPrice', 'maxPrice'] as const;
 const STOCK_DEFINITION_FIELDS = ['unit', 'tracksStock'] as const;
 
+const priceOrderRule = createRule<number>('below_min_price', (maxPrice, { parent }) => {
+  const { minPrice } = parent as { minPrice: unknown };
+  return !(typeof minPrice === 'number' && maxPrice < minPrice);
+});
+
 const productSchema: ObjectSchema<ProductFields> = object({
   name: nameSchema.required(),
-  unit: textSchema.oneOf(UNITS).required(),
+  unit: createEnumSchema(UNITS).required(),
   bagKg: bagKgSchema
     .nullable()
     .default(null)
@@ -27,18 +33,10 @@ const productSchema: ObjectSchema<ProductFields> = object({
     .default(null)
     .when('unit', { is: 'm3', then: (schema) => schema.required() }),
   minPrice: positiveMoneySchema.nullable().default(null),
-  maxPrice: positiveMoneySchema
-    .test(
-      createRule(
-        'below_min_price',
-        (maxPrice, { parent }) => maxPrice >= ((parent as ProductFields).minPrice || 0),
-      ),
-    )
-    .nullable()
-    .default(null),
-  divisionIds: divisionListSchema.default([]),
-  tracksStock: boolean().default(true),
-  active: boolean().default(true),
+  maxPrice: positiveMoneySchema.test(priceOrderRule).nullable().default(null),
+  divisionIds: divisionListSchema.transform((value: unknown) => value ?? []).default([]),
+  tracksStock: booleanSchema.default(true),
+  active: booleanSchema.default(true),
 });
 
 export function parseProductFields(values: object): ProductFields {

@@ -1,7 +1,11 @@
+import { object } from 'yup';
+
 import { assertRecordGrant } from '../access/permissions';
 import { RuleError } from '../errors';
 import { UNSYNCED_VERSION, type MasterEntity, type StoredRecord } from '../model/masterRecords';
 import type { WriteContext } from '../model/writes';
+import { parseFields } from '../validation/parseFields';
+import { idSchema } from '../validation/textSchemas';
 
 /** How a master record is used by entries that are not deleted. */
 export interface RecordUsage {
@@ -13,8 +17,15 @@ export interface RecordWriteContext extends WriteContext {
   usage: RecordUsage;
 }
 
+const recordIdSchema = object({ id: idSchema.required() });
+
 export function createStoredRecord(id: string, context: WriteContext): StoredRecord {
-  return { id: id.toLowerCase(), businessId: context.business.id, deleted: false, version: UNSYNCED_VERSION };
+  return {
+    ...parseFields(recordIdSchema, { id }),
+    businessId: context.business.id,
+    deleted: false,
+    version: UNSYNCED_VERSION,
+  };
 }
 
 export function assertNotDeleted(entity: MasterEntity | 'entry', record: StoredRecord): void {

@@ -1,12 +1,13 @@
-import { boolean, object, type ObjectSchema } from 'yup';
+import { object, type ObjectSchema } from 'yup';
 
 import { assertRecordGrant } from '../access/permissions';
 import { applyChanges } from '../collections';
 import { PAY_BASES, type Worker, type WorkerFields } from '../model/masterRecords';
 import type { WorkerChanges, WorkerInput, WriteContext } from '../model/writes';
-import { openingFigureSchema, positiveMoneySchema } from '../validation/numberSchemas';
+import { positiveMoneySchema, signedMoneySchema } from '../validation/numberSchemas';
 import { parseFields } from '../validation/parseFields';
-import { dateSchema, divisionSchema, nameSchema, textSchema } from '../validation/textSchemas';
+import { booleanSchema } from '../validation/primitiveSchemas';
+import { createEnumSchema, dateSchema, divisionSchema, nameSchema } from '../validation/textSchemas';
 import { replacePayTerms } from '../wages/payTerms';
 import {
   assertNotDeleted,
@@ -20,11 +21,12 @@ type DatedWorkerFields = WorkerFields & Pick<WorkerChanges, 'effectiveFrom'>;
 const workerSchema: ObjectSchema<DatedWorkerFields> = object({
   name: nameSchema.required(),
   divisionId: divisionSchema.nullable().default(null),
-  payBasis: textSchema.oneOf(PAY_BASES).required(),
+  payBasis: createEnumSchema(PAY_BASES).required(),
   rate: positiveMoneySchema.required(),
-  effectiveFrom: dateSchema,
-  openingUnpaid: openingFigureSchema,
-  active: boolean().default(true),
+  // A blank date counts as omitted, which means today.
+  effectiveFrom: dateSchema.transform((date: unknown) => date ?? undefined),
+  openingUnpaid: signedMoneySchema,
+  active: booleanSchema.default(true),
 });
 
 export function parseWorkerFields(values: object, today: string): DatedWorkerFields {

@@ -1,13 +1,16 @@
 import { ValidationError, type AnyObject, type ObjectSchema, type TestConfig, type TestFunction } from 'yup';
 
 import { assertNoIssues, type FieldIssue } from '../errors';
+import { WRONG_TYPE_REASON } from './primitiveSchemas';
 import { VALIDATION_MESSAGES, type ValidationReason } from './reasons';
+
+export type Rule<Value> = TestConfig<Value | null | undefined, AnyObject>;
 
 /** Returns a yup test that fails with `reason`. It does not run on a missing value. */
 export function createRule<Value>(
   reason: ValidationReason,
   isValid: TestFunction<Value, AnyObject>,
-): TestConfig<Value | undefined, AnyObject> {
+): Rule<Value> {
   return {
     name: reason,
     message: reason,
@@ -26,18 +29,37 @@ function toFieldIssue(error: ValidationError): FieldIssue {
   return { field: (error.path ?? '').replace(/\[\d+\]$/, ''), reason: getReason(error) };
 }
 
+/** Replaces yup's `stripUnknown`, which throws a TypeError on a key such as `constructor`. */
+function pickKnownFields(values: unknown, { fields }: { fields: object }): unknown {
+  if (typeof values !== 'object' || values === null || Array.isArray(values)) return values;
+  return Object.fromEntries(Object.entries(values).filter(([field]) => Object.hasOwn(fields, field)));
+}
+
+/** Returns `schema` as an optional field of another object schema. */
+export function createNestedSchema<Fields extends AnyObject>(
+  schema: ObjectSchema<Fields>,
+): ObjectSchema<Fields | undefined, AnyObject, undefined, 'd'> {
+  return schema
+    .transform((values: unknown) => pickKnownFields(values, schema))
+    .typeError(WRONG_TYPE_REASON)
+    .optional()
+    .default(undefined);
+}
+
 /** Casts `values` to the schema's fields. A field that has an issue keeps its invalid value. */
 export function castFields<Fields extends AnyObject>(
   schema: ObjectSchema<Fields>,
   values: object,
   context: AnyObject = {},
 ): { fields: Fields; issues: FieldIssue[] } {
+  const knownValues = pickKnownFields(values, schema);
   try {
-    const fields = schema.validateSync(values, { abortEarly: false, stripUnknown: true, context }) as Fields;
-    return { fields, issues: [] };
+    return { fields: schema.validateSync(knownValues, { abortEarly: false, context }) as Fields, issues: [] };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
-    return { fields: error.value as Fields, issues: error.inner.map(toFieldIssue) };
+    // `error.value` is the input as it was sent, without casts or defaults.
+    const fields = schema.cast(knownValues, { assert: false, context }) as Fields;
+    return { fields, issues: error.inner.map(toFieldIssue) };
   }
 }
 
