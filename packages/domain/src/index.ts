@@ -10,6 +10,7 @@ export * from './entries/priceLimits';
 export * from './entries/references';
 export * from './errors';
 export * from './ledgers/balances';
+export * from './ledgers/interest';
 export * from './ledgers/ledgers';
 export * from './ledgers/postings';
 export * from './ledgers/stock';

@@ -1,5 +1,5 @@
 import { getMonth } from '../dates';
-import { RuleError } from '../errors';
+import { FieldValidationError, RuleError } from '../errors';
 import type { MonthlyTotal } from '../ledgers/ledgers';
 import type { Division } from '../model/business';
 import { getPeriodId } from './periodIds';
@@ -21,6 +21,11 @@ export function assertPeriodOpen(
     const periodId = getPeriodId(division, getMonth(date));
     throw new RuleError('period_closed', `date ${date} is in closed period ${periodId}`, 'date');
   }
+}
+
+/** The current month can be closed, but a later one cannot. */
+export function assertMonthClosable(month: string, today: string): void {
+  if (month > getMonth(today)) throw new FieldValidationError([{ field: 'month', reason: 'date_in_future' }]);
 }
 
 function getTotalKey({ subjectId, division, month }: MonthlyTotal): string {
