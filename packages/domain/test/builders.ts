@@ -119,3 +119,11 @@ export function buildEntry(fields, contextOverrides = {}) {
     buildWriteContext(contextOverrides),
   );
 }
+
+export const RECORD_BUILDERS = {
+  customer: buildCustomer,
+  worker: buildWorker,
+  product: buildProduct,
+  account: buildAccount,
+  loan: buildLoan,
+};
