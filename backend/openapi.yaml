@@ -775,7 +775,7 @@ components:
       type: object
       required: [login, password]
       properties:
-        login: { type: string, description: 'Trimmed and case-insensitive.' }
+        login: { type: string, pattern: '^[^\x00]*$', description: 'Trimmed and case-insensitive.' }
         password: { type: string }
     PasswordChange:
       type: object
@@ -1459,7 +1459,7 @@ components:
       type: object
       properties:
         language: { $ref: '#/components/schemas/Language' }
-        lineIndexes: { type: array, items: { type: integer, minimum: 0 } }
+        lineIndexes: { type: array, uniqueItems: true, items: { type: integer, minimum: 0 } }
     TelegramResult:
       type: object
       required: [ok]

@@ -1,0 +1,62 @@
+import { DIVISIONS, type Division, type Ledger } from '@toshdaftar/domain';
+import { sql } from 'kysely';
+
+import type { Database } from '../database/connection';
+
+export interface LedgerSubject {
+  ledger: Ledger;
+  subjectId: string;
+}
+
+export interface SubjectTotal extends LedgerSubject {
+  /** A signed integer in the ledger's unit. */
+  total: number;
+}
+
+/** Sums the subjects' monthly totals again, and returns each subject's total over all divisions. */
+export async function recalculateAllTimeTotals(
+  database: Database,
+  businessId: string,
+  subjects: readonly LedgerSubject[],
+): Promise<SubjectTotal[]> {
+  const { rows } = await sql<SubjectTotal>`
+    with keys as (
+      select distinct * from unnest(
+        ${subjects.map(({ ledger }) => ledger)}::text[],
+        ${subjects.map(({ subjectId }) => subjectId)}::text[]
+      ) as changed (ledger, subject_id)
+    ), sums as (
+      select * from keys cross join lateral (
+        select division, sum(total) as total from monthly_totals
+        where business_id = ${businessId} and ledger = keys.ledger and subject_id = keys.subject_id
+        group by division
+      ) as division_sums
+    ), saved as (
+      insert into all_time_totals (business_id, ledger, subject_id, division, total)
+      select ${businessId}, ledger, subject_id, division, total from sums
+      on conflict (business_id, ledger, subject_id, division) do update set total = excluded.total
+      where all_time_totals.total <> excluded.total
+    )
+    select ledger, subject_id, sum(total) as total from sums group by ledger, subject_id
+  `.execute(database);
+  return rows;
+}
+
+/** Returns each subject's total over `divisions`. A subject that never had a posting is absent. */
+export function listSubjectTotals(
+  database: Database,
+  businessId: string,
+  ledgers: readonly Ledger[],
+  divisions: readonly Division[] = DIVISIONS,
+): Promise<SubjectTotal[]> {
+  return database
+    .selectFrom('allTimeTotals')
+    .select(({ fn }) => ['ledger', 'subjectId', fn.sum<number>('total').as('total')])
+    .where('businessId', '=', businessId)
+    .where('ledger', 'in', ledgers)
+    .where('division', 'in', divisions)
+    .groupBy(['ledger', 'subjectId'])
+    .orderBy('ledger')
+    .orderBy('subjectId')
+    .execute();
+}

@@ -1,0 +1,58 @@
+import type { Business } from '@toshdaftar/domain';
+import { sql, type Selectable } from 'kysely';
+
+import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
+
+export interface BusinessState {
+  business: Business;
+  /** The highest version of any record of the business. */
+  lastVersion: number;
+  syncEpoch: string;
+}
+
+function toBusinessState({
+  lastVersion,
+  syncEpoch,
+  ...business
+}: Selectable<Tables['businesses']>): BusinessState {
+  return { business, lastVersion, syncEpoch };
+}
+
+export async function getBusinessState(database: Database, businessId: string): Promise<BusinessState> {
+  const row = await database
+    .selectFrom('businesses')
+    .selectAll()
+    .where('id', '=', businessId)
+    .executeTakeFirstOrThrow();
+  return toBusinessState(row);
+}
+
+/** Waits for the business's other writes, and blocks later ones until `transaction` ends. */
+export async function lockBusiness(transaction: Database, businessId: string): Promise<BusinessState> {
+  const row = await transaction
+    .selectFrom('businesses')
+    .selectAll()
+    .where('id', '=', businessId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return toBusinessState(row);
+}
+
+export async function upsertBusiness(database: Database, business: Business): Promise<void> {
+  const { id, ...fields } = business;
+  await database
+    .insertInto('businesses')
+    .values(business)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
+    .execute();
+}
+
+/** Gives every business a new `syncEpoch` and returns their count. */
+export async function rotateSyncEpochs(database: Database): Promise<number> {
+  const result = await database
+    .updateTable('businesses')
+    .set({ syncEpoch: sql`default` })
+    .executeTakeFirstOrThrow();
+  return Number(result.numUpdatedRows);
+}

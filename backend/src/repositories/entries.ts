@@ -1,0 +1,201 @@
+import {
+  DIVISIONS,
+  fromHundredths,
+  fromThousandths,
+  getMonthRange,
+  toHundredths,
+  toThousandths,
+  type CheckedEntry,
+  type DateRange,
+  type Division,
+  type Entry,
+  type PeriodKey,
+  type WorkEntry,
+} from '@toshdaftar/domain';
+import { sql } from 'kysely';
+
+import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
+import { convertNullable } from './convertNullable';
+import { isInVersionRange, type VersionRange } from './versions';
+
+function toEntry(row: Tables['entries']): Entry {
+  const {
+    qtyThousandths,
+    bagKgThousandths,
+    densityThousandths,
+    tonnesThousandths,
+    inputQtyThousandths,
+    priceHundredths,
+    amountHundredths,
+    ...fields
+  } = row;
+  return {
+    qty: convertNullable(qtyThousandths, fromThousandths),
+    bagKg: convertNullable(bagKgThousandths, fromThousandths),
+    density: convertNullable(densityThousandths, fromThousandths),
+    tonnes: convertNullable(tonnesThousandths, fromThousandths),
+    inputQty: convertNullable(inputQtyThousandths, fromThousandths),
+    price: convertNullable(priceHundredths, fromHundredths),
+    amount: fromHundredths(amountHundredths),
+    ...fields,
+  };
+}
+
+function toEntryRow(entry: Entry): Tables['entries'] {
+  const { qty, bagKg, density, tonnes, inputQty, price, amount, ...fields } = entry;
+  return {
+    qtyThousandths: convertNullable(qty, toThousandths),
+    bagKgThousandths: convertNullable(bagKg, toThousandths),
+    densityThousandths: convertNullable(density, toThousandths),
+    tonnesThousandths: convertNullable(tonnes, toThousandths),
+    inputQtyThousandths: convertNullable(inputQty, toThousandths),
+    priceHundredths: convertNullable(price, toHundredths),
+    amountHundredths: toHundredths(amount),
+    ...fields,
+  };
+}
+
+export async function findEntry(
+  database: Database,
+  businessId: string,
+  id: string,
+): Promise<Entry | undefined> {
+  const row = await database
+    .selectFrom('entries')
+    .selectAll()
+    .where('businessId', '=', businessId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && toEntry(row);
+}
+
+export async function upsertEntry(database: Database, entry: Entry): Promise<void> {
+  const row = toEntryRow(entry);
+  await database
+    .insertInto('entries')
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['id', 'businessId']).doUpdateSet(row))
+    .execute();
+}
+
+export async function listChangedEntries(
+  database: Database,
+  businessId: string,
+  divisions: readonly Division[],
+  range: VersionRange,
+): Promise<Entry[]> {
+  const rows = await database
+    .selectFrom('entries')
+    .selectAll()
+    .where('businessId', '=', businessId)
+    .where('division', 'in', divisions)
+    .where(isInVersionRange(range))
+    .orderBy('version')
+    .execute();
+  return rows.map(toEntry);
+}
+
+/** Returns the entries in `range` that have a `work` posting for any of the workers. */
+export async function listWorkEntries(
+  database: Database,
+  businessId: string,
+  workerIds: readonly string[],
+  { fromDate, toDate }: DateRange,
+): Promise<WorkEntry[]> {
+  const entryIds = database
+    .selectFrom('postings')
+    .select('entryId')
+    .where('businessId', '=', businessId)
+    .where('ledger', '=', 'work')
+    .where('subjectId', 'in', workerIds)
+    .where((eb) => eb.between('date', fromDate, toDate));
+  const rows = await database
+    .selectFrom('entries')
+    .select(['id', 'kind', 'division', 'date', 'trips', 'workerIds', 'createdAt', 'version', 'deleted'])
+    .select('tonnesThousandths as tonnes')
+    .where('businessId', '=', businessId)
+    // An array is looked up by primary key, whereas a join may be planned as a scan of all entries.
+    .where('id', '=', sql<string>`any(array${entryIds})`)
+    .execute();
+  return rows.map((row) => ({ ...row, tonnes: convertNullable(row.tonnes, fromThousandths) }));
+}
+
+export async function listPeriodEntries(
+  database: Database,
+  businessId: string,
+  { division, month }: PeriodKey,
+): Promise<CheckedEntry[]> {
+  const { fromDate, toDate } = getMonthRange(month);
+  const rows = await database
+    .selectFrom('entries')
+    .select(['id', 'kind', 'workerIds', 'productId', 'unit', 'priceOverride'])
+    .select(['priceHundredths as price', 'bagKgThousandths as bagKg', 'densityThousandths as density'])
+    .where('businessId', '=', businessId)
+    .where('division', '=', division)
+    .where((eb) => eb.between('date', fromDate, toDate))
+    .where('deleted', '=', false)
+    .orderBy('date')
+    .orderBy('createdAt')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    price: convertNullable(row.price, fromHundredths),
+    bagKg: convertNullable(row.bagKg, fromThousandths),
+    density: convertNullable(row.density, fromThousandths),
+  }));
+}
+
+export async function hasAnyEntry(database: Database, businessId: string): Promise<boolean> {
+  const row = await database
+    .selectFrom('entries')
+    .select('id')
+    .where('businessId', '=', businessId)
+    .where('deleted', '=', false)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function listDivisionsWithEntries(
+  database: Database,
+  businessId: string,
+  month: string,
+): Promise<Division[]> {
+  const { fromDate, toDate } = getMonthRange(month);
+  // min() reads one index entry per division.
+  const { rows } = await sql<{ division: Division }>`
+    select division from unnest(${DIVISIONS}::text[]) as candidates (division)
+    where ${toDate} >= (
+      select min(date) from entries
+      where business_id = ${businessId} and division = candidates.division and not deleted
+        and date >= ${fromDate}
+    )
+  `.execute(database);
+  return rows.map(({ division }) => division);
+}
+
+/** Returns the months before `month` in which the division has entries, oldest first. */
+export async function listEarlierMonthsWithEntries(
+  database: Database,
+  businessId: string,
+  { division, month }: PeriodKey,
+): Promise<string[]> {
+  // Each step jumps to the previous month that has an entry, and reads one index entry.
+  const { rows } = await sql<{ month: string }>`
+    with recursive months (first_date) as (
+      select ${getMonthRange(month).fromDate}::date
+      union all
+      select (
+        select date_trunc('month', max(date)::timestamp)::date from entries
+        where business_id = ${businessId} and division = ${division} and not deleted
+          and date < months.first_date
+      )
+      from months where first_date is not null
+    )
+    select to_char(first_date, 'YYYY-MM') as month from months
+    where first_date < ${getMonthRange(month).fromDate}
+    order by first_date
+  `.execute(database);
+  return rows.map((row) => row.month);
+}

@@ -1,0 +1,29 @@
+import { Router } from 'express';
+
+import type { Dependencies } from '../dependencies';
+import { listCustomers } from '../services/masterRecords/recordLists';
+import { createRecord, deleteRecord, updateRecord } from '../services/masterRecords/recordWrites';
+import { getBody, getDeleteRequest, getUpdateRequest, sendCreateResult } from './requests';
+
+export function createCustomersRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/', async (request, response) => {
+    response.json(await listCustomers(dependencies.database, request.member));
+  });
+
+  router.post('/', async (request, response) => {
+    const result = await createRecord(dependencies, request.member, 'customer', getBody(request));
+    sendCreateResult(response, result);
+  });
+
+  router.patch('/:id', async (request, response) => {
+    response.json(await updateRecord(dependencies, request.member, 'customer', getUpdateRequest(request)));
+  });
+
+  router.delete('/:id', async (request, response) => {
+    response.json(await deleteRecord(dependencies, request.member, 'customer', getDeleteRequest(request)));
+  });
+
+  return router;
+}

@@ -1,0 +1,42 @@
+import { checkPeriodData, getPeriodId, type PeriodFindings, type PeriodKey } from '@toshdaftar/domain';
+
+import { listEarlierMonthsWithEntries, listPeriodEntries } from '../../repositories/entries';
+import { listMasterRecords } from '../../repositories/masterRecords';
+import { listMembersWithSyncStatus } from '../../repositories/members';
+import { listMonthEndStocks, listMonthlyTotals } from '../../repositories/monthlyTotals';
+import { listPeriods } from '../../repositories/periods';
+import type { Write } from '../writes/runWrite';
+import { getClosedPeriodIds } from './periodStatus';
+
+async function listEarlierOpenMonths({ transaction, business }: Write, key: PeriodKey): Promise<string[]> {
+  const months = await listEarlierMonthsWithEntries(transaction, business.id, key);
+  const closedPeriodIds = getClosedPeriodIds(await listPeriods(transaction, business.id, months));
+  return months.filter((month) => !closedPeriodIds.has(getPeriodId(key.division, month)));
+}
+
+async function getWorkedWorkerIds({ transaction, business }: Write, month: string): Promise<Set<string>> {
+  const totals = await listMonthlyTotals(transaction, business.id, ['work'], [month]);
+  return new Set(totals.filter(({ total }) => total > 0).map(({ subjectId }) => subjectId));
+}
+
+export async function getPeriodFindings(
+  write: Write,
+  key: PeriodKey,
+  pendingEntryIds: readonly string[],
+): Promise<PeriodFindings> {
+  const { transaction, business, member } = write;
+  return checkPeriodData({
+    division: key.division,
+    month: key.month,
+    timeZone: business.timeZone,
+    callerUid: member.uid,
+    pendingEntryIds,
+    entries: await listPeriodEntries(transaction, business.id, key),
+    products: await listMasterRecords(transaction, business.id, 'product'),
+    monthEndStocks: await listMonthEndStocks(transaction, business.id, key),
+    members: await listMembersWithSyncStatus(transaction, business.id),
+    workers: await listMasterRecords(transaction, business.id, 'worker'),
+    workedWorkerIds: await getWorkedWorkerIds(write, key.month),
+    earlierOpenMonths: await listEarlierOpenMonths(write, key),
+  });
+}
