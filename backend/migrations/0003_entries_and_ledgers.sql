@@ -35,9 +35,8 @@ CREATE TABLE entries (
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   deleted boolean NOT NULL DEFAULT false,
-  version bigint NOT NULL,
+  version bigint NOT NULL CHECK (version > 0),
   PRIMARY KEY (id, business_id),
-  UNIQUE (business_id, version),
   FOREIGN KEY (business_id, product_id) REFERENCES products (business_id, id),
   FOREIGN KEY (business_id, input_product_id) REFERENCES products (business_id, id),
   FOREIGN KEY (business_id, account_id) REFERENCES accounts (business_id, id),
@@ -46,6 +45,9 @@ CREATE TABLE entries (
   FOREIGN KEY (business_id, loan_id) REFERENCES loans (business_id, id),
   FOREIGN KEY (business_id, created_by) REFERENCES members (business_id, uid)
 );
+-- The predicate holds for every row. It keeps lookups by id off this index, which the planner would
+-- otherwise choose for a business that its statistics do not know yet.
+CREATE UNIQUE INDEX ON entries (business_id, version) WHERE version > 0;
 CREATE INDEX ON entries (business_id, division, date) WHERE NOT deleted;
 
 -- The next two tables are derived from entries that are not deleted. Their foreign keys to entries are

@@ -5,17 +5,18 @@ import type { DemoDay, DemoEntry } from './demoDay';
 import { ACCOUNTS, CRUSHER_CUSTOMERS, PRODUCTS, QUARRY_CUSTOMERS, VEHICLE_PLATES, WORKERS } from './records';
 
 const SUNDAY = 0;
+const DETAILED_DAY_COUNT = 14;
 const { gravel, sand, stone, microcalcite } = PRODUCTS;
 
 function getStock({ getTotal }: DemoDay, product: { id: string }): number {
   return fromThousandths(getTotal('stock', product.id));
 }
 
-function planExtraction(day: DemoDay): DemoEntry {
+function planExtraction(day: DemoDay, scale: number): DemoEntry {
   const product = [gravel, sand, stone].reduce((left, right) =>
     getStock(day, right) < getStock(day, left) ? right : left,
   );
-  const trips = day.random.getInteger(4, 7);
+  const trips = scale * day.random.getInteger(4, 7);
   return {
     kind: 'extraction',
     division: 'quarry',
@@ -26,8 +27,8 @@ function planExtraction(day: DemoDay): DemoEntry {
   };
 }
 
-function planCreditSale({ random }: DemoDay): DemoEntry {
-  const trips = random.getInteger(2, 5);
+function planCreditSale({ random }: DemoDay, scale: number): DemoEntry {
+  const trips = scale * random.getInteger(2, 5);
   return {
     kind: 'sale',
     division: 'quarry',
@@ -41,8 +42,8 @@ function planCreditSale({ random }: DemoDay): DemoEntry {
   };
 }
 
-function planCashSale({ random }: DemoDay): DemoEntry {
-  const trips = random.getInteger(1, 2);
+function planCashSale({ random }: DemoDay, scale: number): DemoEntry {
+  const trips = scale * random.getInteger(1, 2);
   return {
     kind: 'sale',
     division: 'quarry',
@@ -56,8 +57,8 @@ function planCashSale({ random }: DemoDay): DemoEntry {
   };
 }
 
-function planProduction({ random }: DemoDay): DemoEntry {
-  const tonnes = random.getInteger(16, 24);
+function planProduction({ random }: DemoDay, scale: number): DemoEntry {
+  const tonnes = scale * random.getInteger(16, 24);
   return {
     kind: 'production',
     division: 'crusher',
@@ -69,15 +70,15 @@ function planProduction({ random }: DemoDay): DemoEntry {
   };
 }
 
-function planCrusherSale(day: DemoDay): DemoEntry {
+function planCrusherSale(day: DemoDay, scale: number): DemoEntry {
   const { random } = day;
+  const minBagCount = getStock(day, microcalcite) > 190 ? 1400 : 560;
   return {
     kind: 'sale',
     division: 'crusher',
     customerId: random.pickItem(CRUSHER_CUSTOMERS).id,
     productId: microcalcite.id,
-    qty:
-      getStock(day, microcalcite) > 70 ? random.getInteger(1400, 1800, 40) : random.getInteger(600, 880, 40),
+    qty: scale * random.getInteger(minBagCount, minBagCount + 280, 40),
     price: random.getInteger(10_500, 12_500, 500),
     vehiclePlate: random.pickItem(VEHICLE_PLATES),
   };
@@ -101,8 +102,8 @@ function planCustomerPayment({ random, getTotal }: DemoDay): DemoEntry {
   };
 }
 
-function planFuelExpense({ random }: DemoDay): DemoEntry {
-  const litres = random.getInteger(300, 500, 20);
+function planFuelExpense({ random }: DemoDay, scale: number): DemoEntry {
+  const litres = scale * random.getInteger(300, 500, 20);
   return {
     kind: 'expense',
     division: 'quarry',
@@ -113,20 +114,24 @@ function planFuelExpense({ random }: DemoDay): DemoEntry {
   };
 }
 
-/** Each plan runs on the days whose index divided by `interval` leaves `offset`, and always today. */
+/** Each plan runs every `interval` days, starting `offset` days into the demo, and always today. */
 const ROUTINES = [
   { planEntry: planExtraction, interval: 1, offset: 0 },
-  { planEntry: planProduction, interval: 2, offset: 0 },
+  { planEntry: planProduction, interval: 2, offset: 1 },
   { planEntry: planFuelExpense, interval: 3, offset: 1 },
-  { planEntry: planCashSale, interval: 2, offset: 1 },
+  { planEntry: planCashSale, interval: 2, offset: 4 },
   { planEntry: planCrusherSale, interval: 4, offset: 3 },
-  { planEntry: planCustomerPayment, interval: 2, offset: 0 },
-  { planEntry: planCreditSale, interval: 1, offset: 0 },
+  { planEntry: planCustomerPayment, interval: 1, offset: 1 },
+  { planEntry: planCreditSale, interval: 1, offset: 2 },
 ];
 
 export function planDailyEntries(day: DemoDay): DemoEntry[] {
-  if (!day.isToday && new Date(day.date).getUTCDay() === SUNDAY) return [];
-  return ROUTINES.filter(({ interval, offset }) => day.isToday || day.dayIndex % interval === offset).map(
-    ({ planEntry }) => planEntry(day),
+  if (day.ageInDays === 0) return ROUTINES.map(({ planEntry }) => planEntry(day, 1));
+  if (new Date(day.date).getUTCDay() === SUNDAY) return [];
+
+  // Older weeks have a third of the entries at three times the size, which keeps the seed short.
+  const scale = day.ageInDays > DETAILED_DAY_COUNT ? 3 : 1;
+  return ROUTINES.filter(({ interval, offset }) => (day.dayIndex - offset) % (interval * scale) === 0).map(
+    ({ planEntry }) => planEntry(day, scale),
   );
 }

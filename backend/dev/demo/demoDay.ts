@@ -9,7 +9,8 @@ export interface DemoDay {
   date: string;
   /** Days since the demo's first date. */
   dayIndex: number;
-  isToday: boolean;
+  /** 0 for today. */
+  ageInDays: number;
   random: Random;
   /** All-time totals at the start of the day. */
   getTotal: TotalLookup;

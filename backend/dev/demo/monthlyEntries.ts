@@ -87,7 +87,7 @@ const PLANS_BY_DAY_OF_MONTH: Record<number, (day: DemoDay) => DemoEntry[]> = {
       amount: 20_000_000,
     },
   ],
-  26: () => [{ kind: 'owner_withdrawal', division: 'enterprise', accountId: bank.id, amount: 45_000_000 }],
+  26: () => [{ kind: 'owner_withdrawal', division: 'enterprise', accountId: bank.id, amount: 90_000_000 }],
   28: planLoanPayment,
 };
 
@@ -95,5 +95,5 @@ export function planMonthlyEntries(day: DemoDay): DemoEntry[] {
   const dayOfMonth = Number(day.date.slice(-2));
   const entries = PLANS_BY_DAY_OF_MONTH[dayOfMonth]?.(day) ?? [];
   const guardShift: DemoEntry = { kind: 'attendance', division: 'enterprise', workerIds: [WORKERS.guard.id] };
-  return dayOfMonth % 2 === 1 ? [guardShift, ...entries] : entries;
+  return dayOfMonth % 3 === 1 ? [guardShift, ...entries] : entries;
 }

@@ -7,10 +7,10 @@ const OPENING_STOCK = { kind: 'adjustment', reason: 'Boshlangʻich qoldiq' } as 
 
 const ENTRIES_BY_DAY_INDEX: Record<number, DemoEntry[]> = {
   0: [
-    { ...OPENING_STOCK, division: 'quarry', productId: PRODUCTS.gravel.id, qty: 640 },
-    { ...OPENING_STOCK, division: 'quarry', productId: PRODUCTS.sand.id, qty: 410 },
-    { ...OPENING_STOCK, division: 'quarry', productId: PRODUCTS.stone.id, qty: 520 },
-    { ...OPENING_STOCK, division: 'crusher', productId: PRODUCTS.microcalcite.id, qty: 2800 },
+    { ...OPENING_STOCK, division: 'quarry', productId: PRODUCTS.gravel.id, qty: 1140 },
+    { ...OPENING_STOCK, division: 'quarry', productId: PRODUCTS.sand.id, qty: 760 },
+    { ...OPENING_STOCK, division: 'quarry', productId: PRODUCTS.stone.id, qty: 880 },
+    { ...OPENING_STOCK, division: 'crusher', productId: PRODUCTS.microcalcite.id, qty: 5600 },
     { kind: 'loan_in', division: 'enterprise', accountId: bank.id, loanId: LOAN.id, amount: LOAN.principal },
   ],
   1: [{ kind: 'owner_contribution', division: 'enterprise', accountId: cash.id, amount: 15_000_000 }],

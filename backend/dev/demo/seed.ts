@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   addMonths,
+  countDaysBetween,
   DEFAULT_TIME_ZONE,
   DIVISIONS,
   getDateInTimeZone,
@@ -134,7 +135,7 @@ async function seedDemo(dependencies: CoreDependencies): Promise<void> {
     await seedDay(dependencies, members, {
       date,
       dayIndex,
-      isToday: date === today,
+      ageInDays: countDaysBetween(date, today),
       random: createRandom(date),
       getTotal,
     });
