@@ -29,6 +29,7 @@ export * from './numbers/units';
 export * from './periods/periodCheck';
 export * from './periods/periodGuards';
 export * from './periods/periodIds';
+export * from './periods/reopening';
 export * from './records/account';
 export * from './records/business';
 export * from './records/customer';
