@@ -1,11 +1,9 @@
-import { readFile, rm } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 
 import { build } from 'esbuild';
 
-const OUTPUT_DIRECTORY = 'dist';
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
-await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
   entryPoints: [
     'src/main.ts',
@@ -16,7 +14,7 @@ await build({
   ],
   // Every bundle is one level below backend/, which src/paths.ts relies on.
   entryNames: '[name]',
-  outdir: OUTPUT_DIRECTORY,
+  outdir: 'dist',
   // The domain package is TypeScript source and a devDependency, so it is inlined.
   bundle: true,
   external: Object.keys(dependencies),

@@ -9,6 +9,7 @@ interface Labels {
   wages: string;
   profit: string;
   production: string;
+  bags: string;
   cashFlow: string;
   opening: string;
   moneyIn: string;
@@ -33,6 +34,7 @@ export const LABELS: Record<Language, Labels> = {
     wages: 'Ish haqi',
     profit: 'Foyda',
     production: 'Ishlab chiqarish',
+    bags: 'Qoplar',
     cashFlow: 'Pul harakati',
     opening: 'Oy boshida',
     moneyIn: 'Kirim',
@@ -68,6 +70,7 @@ export const LABELS: Record<Language, Labels> = {
     wages: 'Зарплата',
     profit: 'Прибыль',
     production: 'Производство',
+    bags: 'Мешки',
     cashFlow: 'Движение денег',
     opening: 'На начало месяца',
     moneyIn: 'Приход',
@@ -103,6 +106,7 @@ export const LABELS: Record<Language, Labels> = {
     wages: 'Wages',
     profit: 'Profit',
     production: 'Production',
+    bags: 'Bags',
     cashFlow: 'Cash flow',
     opening: 'Opening',
     moneyIn: 'In',

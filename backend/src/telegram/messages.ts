@@ -1,5 +1,6 @@
 import {
   formatMoney,
+  formatNumber,
   formatQuantity,
   sumMoney,
   type Language,
@@ -26,9 +27,10 @@ function formatFigureRows(figures: ReportFigures, report: MonthlyReport, languag
     formatMoneyRow(labels[field], figures[field], report, language),
   );
   if (figures.productionTonnes > 0) {
-    const bags =
-      figures.productionBags > 0 ? ` (${formatQuantity(figures.productionBags, 'bag', language)})` : '';
-    rows.push(`${labels.production}: ${formatQuantity(figures.productionTonnes, 't', language)}${bags}`);
+    rows.push(`${labels.production}: ${formatQuantity(figures.productionTonnes, 't', language)}`);
+  }
+  if (figures.productionBags > 0) {
+    rows.push(`${labels.bags}: ${formatNumber(figures.productionBags, language)}`);
   }
   return rows;
 }

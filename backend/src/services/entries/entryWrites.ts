@@ -22,25 +22,10 @@ import { runWrite, type Write } from '../writes/runWrite';
 import { loadEntryContext } from './entryContext';
 import { saveEntry } from './saveEntry';
 
-type FixedFields = Partial<Pick<Entry, 'kind' | 'division'>>;
-
 async function getEntry({ transaction, business }: Write, id: string): Promise<Entry> {
   const entry = await findEntry(transaction, business.id, id);
   if (!entry) throw new ApiError('not_found', `entry ${id} does not exist`);
   return entry;
-}
-
-function assertFixedFieldsUnchanged(entry: Entry, sentFields: FixedFields): void {
-  for (const field of ['kind', 'division'] as const) {
-    const value = sentFields[field] ?? entry[field];
-    if (value !== entry[field]) {
-      throw new ApiError(
-        'validation_failed',
-        `${field} cannot change from ${entry[field]} to ${value}`,
-        field,
-      );
-    }
-  }
 }
 
 export function createEntry(
@@ -61,17 +46,16 @@ export function createEntry(
 export function updateEntry(
   dependencies: CoreDependencies,
   member: Member,
-  { id, idempotencyKey, changes }: UpdateRequest<EntryChanges & FixedFields>,
+  { id, idempotencyKey, changes }: UpdateRequest<EntryChanges>,
 ): Promise<Entry> {
   return runWrite(dependencies, member, async (write) => {
     const before = await getEntry(write, id);
     const retryResult = await answerRepeatedChange(write, 'entry', before, idempotencyKey);
     if (retryResult) return retryResult;
 
-    const { kind, division, baseVersion, ...fields } = changes;
+    const { baseVersion, ...fields } = changes;
     const context = await loadEntryContext(write, [before, fields]);
     const after = updateEntryRecord(before, fields, context);
-    assertFixedFieldsUnchanged(before, { kind, division });
     return saveEntry(context, { entity: 'entry', before, after, baseVersion, idempotencyKey });
   });
 }

@@ -46,7 +46,12 @@ async function updateLedgers(
 
   const postings = [...oldPostings, ...newPostings];
   await recalculateMonthlyTotals(transaction, business.id, postings);
-  const wageTotals = await updateWagesForWork(context, { postings, workers: records.worker, periods });
+  const wageTotals = await updateWagesForWork(context, {
+    entry: after,
+    postings,
+    workers: records.worker,
+    periods,
+  });
   return recalculateAllTimeTotals(transaction, business.id, [...postings, ...wageTotals]);
 }
 

@@ -5,6 +5,7 @@ import {
   getMonth,
   getMonthRange,
   groupBy,
+  type Entry,
   type MonthlyTotal,
   type PeriodClose,
   type Posting,
@@ -38,7 +39,9 @@ async function saveWageTotals(
 }
 
 interface WorkChange {
-  /** An entry's old and new postings. */
+  /** The entry as it is about to be stored. */
+  entry: Entry;
+  /** The entry's old and new postings. */
   postings: readonly Posting[];
   /** Includes every worker of `postings`. */
   workers: readonly Worker[];
@@ -49,7 +52,7 @@ interface WorkChange {
 /** Recalculates the monthly wages of each worker and month that has a `work` posting in `postings`. */
 export async function updateWagesForWork(
   write: Write,
-  { postings, workers, periods }: WorkChange,
+  { entry, postings, workers, periods }: WorkChange,
 ): Promise<MonthlyTotal[]> {
   const { transaction, business } = write;
   const workPostings = postings.filter(({ ledger }) => ledger === 'work');
@@ -57,7 +60,8 @@ export async function updateWagesForWork(
   const totals: MonthlyTotal[] = [];
   for (const [month, monthPostings] of groupBy(workPostings, ({ date }) => getMonth(date))) {
     const workerIds = monthPostings.map(({ subjectId }) => subjectId);
-    const entries = await listWorkEntries(transaction, business.id, workerIds, getMonthRange(month));
+    const storedEntries = await listWorkEntries(transaction, business.id, workerIds, getMonthRange(month));
+    const entries = [...storedEntries.filter(({ id }) => id !== entry.id), entry];
     for (const worker of workers.filter(({ id }) => workerIds.includes(id))) {
       totals.push(...calculateWageTotals(worker, entries, month, business.currency));
     }

@@ -1,7 +1,8 @@
 import {
+  assertMonthClosable,
   assertOwner,
-  getMonth,
   parsePeriodId,
+  parseReopening,
   UNSYNCED_VERSION,
   type Member,
   type PeriodClose,
@@ -64,13 +65,7 @@ export async function closePeriod(
   return runWrite(dependencies, member, async (write) => {
     const { period, storedPeriod } = await loadPeriod(write, id);
     if (period.status === 'closed') return period;
-    if (period.month > getMonth(write.today)) {
-      throw new ApiError(
-        'validation_failed',
-        `month ${period.month} starts after today, ${write.today}`,
-        'id',
-      );
-    }
+    assertMonthClosable(period.month, write.today);
 
     const { problems } = await getPeriodFindings(write, period, pendingEntryIds);
     if (problems.length > 0) {
@@ -86,10 +81,10 @@ export async function reopenPeriod(
   dependencies: CoreDependencies,
   member: Member,
   id: string,
-  values: { reason?: string | null },
+  values: object,
 ): Promise<PeriodClose> {
   assertOwner(member);
-  const { reason } = values;
+  const { reason } = parseReopening(values);
   return runWrite(dependencies, member, async (write) => {
     const { period } = await loadPeriod(write, id);
     if (period.status !== 'closed') return period;

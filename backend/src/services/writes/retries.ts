@@ -1,12 +1,6 @@
 // A phone repeats a write whose response it lost. The change log tells whether the first attempt was
 // accepted; if so, the retry succeeds whatever has happened to permissions and periods since.
-import {
-  canViewEntity,
-  canViewFinances,
-  getVisibleDivisions,
-  type MasterEntity,
-  type Member,
-} from '@toshdaftar/domain';
+import { canViewWholeRecord, type MasterEntity, type Member } from '@toshdaftar/domain';
 
 import type { LogItemRow, RecordMap } from '../../database/tables';
 import { ApiError } from '../../errors';
@@ -28,13 +22,6 @@ export interface DeleteRequest {
 
 export interface UpdateRequest<Changes> extends DeleteRequest {
   changes: Changes & { baseVersion?: number };
-}
-
-function canViewWholeRecord(member: Member, entity: QueuedEntity, record: RecordMap[QueuedEntity]): boolean {
-  if ('division' in record) return getVisibleDivisions(member).includes(record.division);
-  return entity === 'customer' || entity === 'product'
-    ? canViewEntity(member, entity)
-    : canViewFinances(member);
 }
 
 /** A member who has lost access gets the record as they wrote it, without anyone's later changes. */
