@@ -1,6 +1,6 @@
 import { array, object, type MixedSchema, type ObjectSchema } from 'yup';
 
-import { assertNoIssues } from '../errors';
+import { assertNoIssues, type FieldIssue } from '../errors';
 import { MAX_WORKER_COUNT } from '../limits';
 import { ENTRY_KINDS, EXPENSE_CATEGORIES, type EntryFields, type EntryKind } from '../model/entry';
 import { UNITS } from '../model/masterRecords';
@@ -91,9 +91,14 @@ export function parseEntryClassification(values: object): EntryClassification {
 
 /**
  * Returns the entry fields in `values`, before the product's defaults and the calculated figures are applied.
+ * @param callerIssues Issues that the caller found, to be reported in the same error.
  * @throws FieldValidationError
  */
-export function parseEntryFields(values: EntryClassification, today: string): EntryFields {
+export function parseEntryFields(
+  values: EntryClassification,
+  today: string,
+  callerIssues: readonly FieldIssue[] = [],
+): EntryFields {
   const { kind } = parseFields(kindFieldSchema, values);
   // A form may have no division chosen yet. That issue is reported together with the others.
   const { issues: divisionIssues } = castFields(divisionFieldSchema, values);
@@ -102,6 +107,7 @@ export function parseEntryFields(values: EntryClassification, today: string): En
     ...divisionIssues,
     ...issues,
     ...findKindIssues(fields, { kind, division: values.division }),
+    ...callerIssues,
   ]);
   return fields;
 }
