@@ -1,0 +1,79 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { createThemedStyles, GUTTER, RADII, SIZES, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** `radio` for one of several, `checkbox` for any of several, `button` for a chip that opens something. */
+  role?: 'radio' | 'checkbox' | 'button';
+  isSelected?: boolean;
+  icon?: IconName;
+  'aria-label'?: string;
+}
+
+export function Chip(props: ChipProps): ReactElement {
+  const { label, onPress, role = 'radio', isSelected = false, icon } = props;
+  const styles = useStyles();
+  const tone = isSelected ? 'onAccent' : 'textPrimary';
+  const shownIcon = role === 'checkbox' && isSelected ? 'checkmark' : icon;
+  return (
+    <Touchable
+      role={role}
+      aria-label={props['aria-label'] ?? label}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {shownIcon && <Icon name={shownIcon} tone={tone} size={16} />}
+      <AppText variant="control" tone={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Chips that wrap onto further lines. */
+export function ChipGroup({ children }: PropsWithChildren): ReactElement {
+  return <View style={useStyles().group}>{children}</View>;
+}
+
+/** One line of chips that scrolls from edge to edge of the screen. */
+export function ChipScroller({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chip: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: 260,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+  label: { flexShrink: 1 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  scroller: { flexGrow: 0, marginHorizontal: -GUTTER },
+  scrollerContent: { gap: SPACING.sm, paddingHorizontal: GUTTER },
+}));

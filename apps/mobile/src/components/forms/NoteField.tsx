@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+import { useWatch, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../basics/Button';
+import { TextField } from './TextField';
+import type { FieldProps } from './useAppForm';
+
+/** An optional note. It stays a link until it is needed. */
+export function NoteField<Values extends FieldValues, Fields>(
+  props: Omit<FieldProps<Values, Fields>, 'label'>,
+): ReactElement {
+  const { t } = useTranslation();
+  const isEmpty = useWatch({ control: props.control, name: props.name }) === '';
+  const [isExpanded, setIsExpanded] = useState(!isEmpty);
+
+  if (!isExpanded) {
+    return (
+      <Button
+        variant="link"
+        icon="create-outline"
+        label={t('common.addNote')}
+        onPress={() => setIsExpanded(true)}
+      />
+    );
+  }
+  return <TextField {...props} multiline autoFocus={isEmpty} label={t('terms.fields.note')} />;
+}

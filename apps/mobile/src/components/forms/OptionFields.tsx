@@ -1,0 +1,125 @@
+import type { MasterEntity } from '@toshdaftar/domain';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useSheet } from '../../hooks/useSheet';
+import { Chip, ChipGroup } from '../basics/Chip';
+import type { IconName } from '../basics/Icon';
+import { OptionSheet, type PickerOption } from '../pickers/OptionSheet';
+import { useRecordCreation } from '../pickers/useRecordCreation';
+import { useChoice, type ChoiceFieldProps } from './ChoiceFields';
+import { Field } from './Field';
+import { SelectBox } from './InputBox';
+
+export interface OptionFieldProps<Values extends FieldValues, Fields> extends ChoiceFieldProps<
+  Values,
+  Fields,
+  string | null
+> {
+  options: readonly PickerOption[];
+  /** Lets a permitted member create such a record from the sheet. The new record becomes the choice. */
+  entity?: MasterEntity;
+}
+
+interface ChipSelection {
+  options: readonly PickerOption[];
+  /** Newest first. */
+  recentValues?: readonly (string | null)[];
+  chipCount?: number;
+}
+
+/** Returns the recent options, filled up with the first others. The chosen one is always among them. */
+function getChipOptions(
+  { options, recentValues = [], chipCount = 3 }: ChipSelection,
+  value: string | null,
+): PickerOption[] {
+  const recentOptions = recentValues.flatMap((recent) => options.filter((option) => option.value === recent));
+  const rankedOptions = [...new Set([...recentOptions, ...options])];
+  return rankedOptions.filter((option, index) => index < chipCount || option.value === value);
+}
+
+/** One of many options: the recent ones are chips, and "All" opens a searchable sheet. */
+export function RecentChipsField<Values extends FieldValues, Fields>(
+  props: OptionFieldProps<Values, Fields> & ChipSelection,
+): ReactElement {
+  const { name, label, hint, options, entity } = props;
+  const { t } = useTranslation();
+  const { value, error, selectValue } = useChoice(props);
+  const { openSheet, sheetProps } = useSheet();
+  const creation = useRecordCreation(
+    entity,
+    options.map((option) => option.value),
+    selectValue,
+  );
+
+  return (
+    <Field name={name} label={label} hint={hint} error={error}>
+      <ChipGroup>
+        {getChipOptions(props, value).map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => selectValue(option.value)}
+          />
+        ))}
+        {options.length === 0 && creation ? (
+          <Chip role="button" icon="add" label={creation.label} onPress={() => creation.onCreate('')} />
+        ) : (
+          <Chip
+            role="button"
+            label={t('common.showAll')}
+            aria-label={t('common.showAllOf', { label })}
+            onPress={openSheet}
+          />
+        )}
+      </ChipGroup>
+      <OptionSheet
+        {...sheetProps}
+        title={label}
+        options={options}
+        value={value}
+        onChange={selectValue}
+        creation={creation}
+      />
+    </Field>
+  );
+}
+
+/** One of many options, shown as an input that opens a searchable sheet. */
+export function LookupField<Values extends FieldValues, Fields>(
+  props: OptionFieldProps<Values, Fields> & { icon: IconName; placeholder: string },
+): ReactElement {
+  const { name, label, hint, options, entity, icon, placeholder } = props;
+  const { value, error, selectValue } = useChoice(props);
+  const { openSheet, sheetProps } = useSheet();
+  const creation = useRecordCreation(
+    entity,
+    options.map((option) => option.value),
+    selectValue,
+  );
+  const selectedOption = options.find((option) => option.value === value);
+
+  return (
+    <Field name={name} label={label} hint={hint} error={error}>
+      <SelectBox
+        label={label}
+        icon={icon}
+        value={selectedOption?.label}
+        caption={selectedOption?.caption}
+        placeholder={placeholder}
+        hasError={error !== undefined}
+        onPress={openSheet}
+      />
+      <OptionSheet
+        {...sheetProps}
+        title={label}
+        options={options}
+        value={value}
+        onChange={selectValue}
+        creation={creation}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type PressableProps } from 'react-native';
+
+import { SIZES, SPACING, type Tone } from '../../theme';
+import { AppText } from '../basics/AppText';
+import { Icon, type IconName } from '../basics/Icon';
+import { IconTile } from '../basics/IconTile';
+import { Touchable } from '../basics/Touchable';
+
+export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  /** How many lines the title and the subtitle may each take before they are truncated. */
+  lineCount?: number;
+  icon?: IconName;
+  tone?: Tone;
+  /** A figure at the right. It is never truncated. */
+  value?: string;
+  valueTone?: Tone;
+  /** Strikes the value through: it counts in no total. */
+  isValueExcluded?: boolean;
+  caption?: string;
+  /** Shown under the value and the caption. */
+  badge?: ReactNode;
+  /** Shown at the far right. A pressable row without a value or badge gets a chevron by default. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const {
+    title,
+    subtitle,
+    lineCount = 1,
+    icon,
+    tone = 'info',
+    value,
+    caption,
+    badge,
+    accessory,
+    onPress,
+  } = props;
+  const hasFigures = Boolean(value || caption || badge);
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.texts}>
+        <AppText variant="strong" numberOfLines={lineCount}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="secondary" numberOfLines={lineCount}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {hasFigures && (
+        <View style={styles.figures}>
+          {Boolean(value) && (
+            <AppText
+              variant="amount"
+              tone={props.isValueExcluded ? 'textSecondary' : props.valueTone}
+              style={props.isValueExcluded && styles.excluded}
+            >
+              {value}
+            </AppText>
+          )}
+          {Boolean(caption) && <AppText variant="secondary">{caption}</AppText>}
+          {badge}
+        </View>
+      )}
+      {accessory ?? (onPress && !hasFigures && <Icon name="chevron-forward" size={16} />)}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={props.role ?? 'button'}
+      aria-checked={props['aria-checked']}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  figures: { alignItems: 'flex-end' },
+  excluded: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,37 @@
+import { File, Paths } from 'expo-file-system';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { getCalendars, getLocales } from 'expo-localization';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Share } from 'react-native';
+
+import type { CsvFile, DeviceServices, HtmlDocument } from './services';
+
+const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
+// iOS takes its margins from here. Android takes them from the document's `@page` rule.
+const MARGINS_IN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+
+async function shareCsv({ fileName, text }: CsvFile): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+}
+
+async function sharePdf({ fileName, html }: HtmlDocument): Promise<void> {
+  const { uri } = await printToFileAsync({ html, ...A4_SIZE_IN_POINTS, margins: MARGINS_IN_POINTS });
+  // The printed file has a random name, which the recipient would see.
+  const namedFile = new File(Paths.cache, fileName);
+  await new File(uri).move(namedFile, { overwrite: true });
+  await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+}
+
+export const phoneDevice: DeviceServices = {
+  getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+  getTimeZone: () => getCalendars()[0].timeZone,
+  playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
+  shareCsv,
+  sharePdf,
+  shareText: async (message) => void (await Share.share({ message })),
+  dialNumber: (phoneNumber) => Linking.openURL(`tel:${phoneNumber}`),
+};
