@@ -1,0 +1,4 @@
+// UNBUILT_SCREEN
+export function EnterpriseTiles(): null {
+  return null;
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasGrant, isDateClosed } from '@toshdaftar/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/basics/Button';
+import { ButtonRow } from '../../components/basics/ButtonRow';
+import { ClosedPeriodNotice } from '../../components/entries/ClosedPeriodNotice';
+import { ScreenFooter } from '../../components/layout/ScreenFooter';
+import { useAction } from '../../components/overlays/useAction';
+import type { ListedEntry } from '../../hooks/data/useEntries';
+import { useClosedPeriodIds } from '../../hooks/data/usePeriods';
+import { useSaveWrites } from '../../hooks/data/useSaveWrites';
+import { useSession } from '../../hooks/data/useSession';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+
+/** Edit and Delete where permitted, or the lock of a closed period. */
+export function EntryDetailFooter({ entry }: { entry: ListedEntry }): ReactElement | null {
+  const { id, division, date } = entry;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { member } = useSession();
+  const { openEntryEditForm } = useOpenRecord();
+  const { runAction } = useAction();
+  const saveWrites = useSaveWrites();
+  const closedPeriodIds = useClosedPeriodIds();
+  const canEdit = hasGrant(member, division, 'edit');
+  const canDelete = hasGrant(member, division, 'delete');
+
+  const confirmDelete = (): Promise<void> =>
+    runAction({
+      confirmation: {
+        title: t('entries.deleteTitle'),
+        message: t('entries.deleteMessage'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      run: () => saveWrites([{ entity: 'entry', action: 'delete', id }]),
+      successMessage: t('common.deleted'),
+      onSuccess: navigation.goBack,
+    });
+
+  // A rejected entry has Fix, Retry and Discard in its notice instead.
+  if (entry.deleted || entry.rejection) return null;
+  if (isDateClosed(closedPeriodIds, division, date)) {
+    return (
+      <ScreenFooter>
+        <ClosedPeriodNotice division={division} date={date} message={t('entries.lockedMessage')} />
+      </ScreenFooter>
+    );
+  }
+  if (!canEdit && !canDelete) return null;
+  return (
+    <ScreenFooter>
+      <ButtonRow>
+        {canDelete && (
+          <Button
+            variant="destructive"
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={confirmDelete}
+          />
+        )}
+        {canEdit && (
+          <Button icon="create-outline" label={t('common.edit')} onPress={() => openEntryEditForm(entry)} />
+        )}
+      </ButtonRow>
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,54 @@
+import { getCreatableDivisions } from '@toshdaftar/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/basics/AppText';
+import { IconTile } from '../../components/basics/IconTile';
+import { Card } from '../../components/layout/Card';
+import { BottomSheet, type SheetProps } from '../../components/overlays/BottomSheet';
+import { ENTRY_KIND_ICONS } from '../../components/records/appearance';
+import { useSession } from '../../hooks/data/useSession';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { SPACING } from '../../theme';
+
+const QUICK_ENTRY_KINDS = ['sale', 'expense', 'payment_in', 'production'] as const;
+type QuickEntryKind = (typeof QUICK_ENTRY_KINDS)[number];
+
+/** Returns the kinds of the "+" sheet that the member may create. */
+export function useQuickEntryKinds(): QuickEntryKind[] {
+  const { member, business } = useSession();
+  return QUICK_ENTRY_KINDS.filter((kind) => getCreatableDivisions(business, member, kind).length > 0);
+}
+
+export function NewEntrySheet(sheetProps: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const kinds = useQuickEntryKinds();
+  const { openNewEntryForm } = useOpenRecord();
+
+  const selectKind = (kind: QuickEntryKind): void => {
+    sheetProps.onClose();
+    openNewEntryForm(kind);
+  };
+
+  return (
+    <BottomSheet {...sheetProps} title={t('home.newEntry')}>
+      <View style={styles.grid}>
+        {kinds.map((kind) => (
+          <Card key={kind} onPress={() => selectKind(kind)} style={styles.tile}>
+            <IconTile {...ENTRY_KIND_ICONS[kind]} />
+            <View>
+              <AppText variant="strong">{t(`terms.kinds.${kind}`)}</AppText>
+              <AppText variant="secondary">{t(`home.entryHints.${kind}`)}</AppText>
+            </View>
+          </Card>
+        ))}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: SPACING.sm },
+});
