@@ -1,5 +1,6 @@
 // What a member's phone may receive. A withheld field is absent, never zero.
 import { DIVISIONS, type Business, type Division } from '../model/business';
+import type { Entry } from '../model/entry';
 import type { Account, MasterEntity, MasterRecordMap, Worker } from '../model/masterRecords';
 import type { Member } from '../model/member';
 import { canViewFinances, getGrantedDivisions, hasAnyGrant, isOwner, type MemberAccess } from './permissions';
@@ -28,6 +29,16 @@ export function getHiddenDivisions(viewer: MemberAccess): Division[] {
 
 export function canViewEntity(viewer: MemberAccess, entity: MasterEntity): boolean {
   return entity === 'loan' ? canViewFinances(viewer) : hasAnyGrant(viewer);
+}
+
+/** Returns whether the member receives `record` with none of its fields withheld. */
+export function canViewWholeRecord(
+  viewer: MemberAccess,
+  entity: MasterEntity | 'entry',
+  record: VisibleRecordMap[MasterEntity] | Entry,
+): boolean {
+  if ('division' in record) return getVisibleDivisions(viewer).includes(record.division);
+  return entity === 'customer' || entity === 'product' ? hasAnyGrant(viewer) : canViewFinances(viewer);
 }
 
 export function redactBusiness(business: Business, viewer: MemberAccess): VisibleBusiness {
