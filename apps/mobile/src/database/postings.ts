@@ -1,0 +1,63 @@
+import { getEntryReferences, getMonth, getPostings, groupBy, type Ledger } from '@toshdaftar/domain';
+
+import type { RecordRow } from './recordRows';
+import { isEntry } from './records';
+import { JSON_LIST, selectJsonRows } from './sql';
+import type { SqlDatabase } from './sqlDatabase';
+
+export interface StoredPosting {
+  table: 'postings' | 'rejected_postings';
+  entryId: string;
+  /**
+   * `reference` has a 0 for each record that an entry names without posting to it, such as the product of a
+   * blasting. A record is then in use exactly when it has a monthly total.
+   */
+  ledger: Ledger | 'reference';
+  subjectId: string;
+  month: string;
+  value: number;
+}
+
+export function getStoredPostings(row: RecordRow | null): StoredPosting[] {
+  if (!row || !isEntry(row.record) || row.record.deleted) return [];
+  const { id: entryId, record: entry } = row;
+  const table = row.syncState?.isCounted === false ? 'rejected_postings' : 'postings';
+  const month = getMonth(entry.date);
+
+  const postings = getPostings(entry);
+  const references = getEntryReferences(entry)
+    .filter(({ id }) => !postings.some(({ subjectId }) => subjectId === id))
+    .map(({ id }) => ({ ledger: 'reference' as const, subjectId: id, value: 0 }));
+  return [...postings, ...references].map(({ ledger, subjectId, value }) => {
+    return { table, entryId, ledger, subjectId, month, value };
+  });
+}
+
+/** Deletes every posting of the entries that `postings` belong to. */
+export async function deletePostings(
+  database: SqlDatabase,
+  postings: readonly StoredPosting[],
+): Promise<void> {
+  for (const [table, group] of groupBy(postings, (posting) => posting.table)) {
+    await database.runAsync(
+      `DELETE FROM ${table} WHERE entry_key IN (SELECT entry_key FROM entries WHERE id IN ${JSON_LIST})`,
+      [JSON.stringify(group.map(({ entryId }) => entryId))],
+    );
+  }
+}
+
+/** The entries must be stored first. */
+export async function insertPostings(
+  database: SqlDatabase,
+  postings: readonly StoredPosting[],
+): Promise<void> {
+  for (const [table, group] of groupBy(postings, (posting) => posting.table)) {
+    const rows = group.map(({ entryId, ledger, subjectId, value }) => [entryId, ledger, subjectId, value]);
+    await database.runAsync(
+      `INSERT INTO ${table} (entry_key, ledger, subject_id, division, date, created_order, value)
+       SELECT entry_key, ledger, subject_id, division, date, created_order, posting_value
+       FROM (${selectJsonRows(['id', 'ledger', 'subject_id', 'posting_value'])}) CROSS JOIN entries USING (id)`,
+      [JSON.stringify(rows)],
+    );
+  }
+}

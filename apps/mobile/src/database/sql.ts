@@ -1,0 +1,40 @@
+// Each statement crosses the native bridge, so lists travel as one JSON parameter instead of row by row.
+import type { SqlDatabase, SqlValue } from './sqlDatabase';
+
+/** The right side of `IN`, for a parameter that is a JSON array. */
+export const JSON_LIST = '(SELECT value FROM json_each(?))';
+
+/** Returns a SELECT over a parameter that is a JSON array of rows, each an array of values. */
+export function selectJsonRows(columnNames: readonly string[]): string {
+  const columns = columnNames.map((name, index) => `value ->> ${index} AS ${name}`);
+  return `SELECT ${columns.join(', ')} FROM json_each(?)`;
+}
+
+/** Inserts `rows`, or updates those whose first column matches a stored row. Objects are stored as JSON. */
+export async function upsertRows(
+  database: SqlDatabase,
+  table: string,
+  columnNames: readonly [string, ...string[]],
+  rows: readonly unknown[][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const [keyColumn, ...valueColumns] = columnNames;
+  const assignments = valueColumns.map((name) => `${name} = excluded.${name}`);
+  // Without a WHERE clause SQLite parses ON as the start of a join constraint.
+  await database.runAsync(
+    `INSERT INTO ${table} (${columnNames.join(', ')}) ${selectJsonRows(columnNames)} WHERE true
+     ON CONFLICT (${keyColumn}) DO UPDATE SET ${assignments.join(', ')}`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/** An SQL condition and its parameters. It is left out if a parameter is `undefined`. */
+export type Condition = [sql: string, ...parameters: (SqlValue | undefined)[]];
+
+export function joinConditions(conditions: readonly Condition[]): { sql: string; parameters: SqlValue[] } {
+  const usedConditions = conditions.filter((condition) => !condition.includes(undefined));
+  return {
+    sql: usedConditions.map(([sql]) => sql).join(' AND '),
+    parameters: usedConditions.flatMap(([, ...parameters]) => parameters as SqlValue[]),
+  };
+}

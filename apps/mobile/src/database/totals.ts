@@ -1,0 +1,51 @@
+// Totals are summed again, never incremented, so they cannot drift from the postings.
+// CROSS JOIN makes SQLite loop over the keys and look each one up in an index.
+import type { StoredPosting } from './postings';
+import { selectJsonRows } from './sql';
+import type { SqlDatabase } from './sqlDatabase';
+
+type SubjectKey = Pick<StoredPosting, 'ledger' | 'subjectId'>;
+export type MonthKey = Pick<StoredPosting, 'ledger' | 'subjectId' | 'month'>;
+
+const SUBJECT_KEYS = selectJsonRows(['subject_id', 'ledger']);
+const MONTH_KEYS = selectJsonRows(['subject_id', 'ledger', 'month']);
+
+function stringifyDistinctRows(rows: readonly string[][]): string {
+  return JSON.stringify([...new Map(rows.map((row) => [row.join(), row])).values()]);
+}
+
+export async function recalculateMonthlyTotals(
+  database: SqlDatabase,
+  keys: readonly MonthKey[],
+): Promise<void> {
+  if (keys.length === 0) return;
+  const keyRows = stringifyDistinctRows(
+    keys.map(({ subjectId, ledger, month }) => [subjectId, ledger, month]),
+  );
+  await database.runAsync(`DELETE FROM monthly_totals WHERE (subject_id, ledger, month) IN (${MONTH_KEYS})`, [
+    keyRows,
+  ]);
+  await database.runAsync(
+    `WITH month_keys AS MATERIALIZED (${MONTH_KEYS})
+     INSERT INTO monthly_totals (subject_id, ledger, month, division, total)
+     SELECT subject_id, ledger, month, division, SUM(value)
+     FROM month_keys CROSS JOIN postings USING (ledger, subject_id)
+     WHERE date BETWEEN month || '-01' AND month || '-31'
+     GROUP BY subject_id, ledger, month, division`,
+    [keyRows],
+  );
+}
+
+export async function recalculateTotals(database: SqlDatabase, keys: readonly SubjectKey[]): Promise<void> {
+  if (keys.length === 0) return;
+  const keyRows = stringifyDistinctRows(keys.map(({ subjectId, ledger }) => [subjectId, ledger]));
+  await database.runAsync(`DELETE FROM totals WHERE (subject_id, ledger) IN (${SUBJECT_KEYS})`, [keyRows]);
+  await database.runAsync(
+    `WITH subject_keys AS MATERIALIZED (${SUBJECT_KEYS})
+     INSERT INTO totals (subject_id, ledger, division, total)
+     SELECT subject_id, ledger, division, SUM(total)
+     FROM subject_keys CROSS JOIN monthly_totals USING (subject_id, ledger)
+     GROUP BY subject_id, ledger, division`,
+    [keyRows],
+  );
+}

@@ -1,0 +1,1 @@
+export { getErrorCode, getErrorField, type ErrorCode } from '../../sync/errorCodes';

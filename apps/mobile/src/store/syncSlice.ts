@@ -1,0 +1,55 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { ReplicaState } from '../database/replicaState';
+import type { ErrorCode } from '../sync/errorCodes';
+import { signedOut } from './sessionSlice';
+
+interface SyncSliceState {
+  isOnline: boolean;
+  /** Why the latest sync failed, or `null`. */
+  errorCode: ErrorCode | null;
+  isFirstSyncComplete: boolean;
+  firstSyncRecordCount: number;
+  lastSyncedAt: string | null;
+  /** Grows whenever the replica is deleted or closed. It is part of each query key, so no result outlives that. */
+  replicaGeneration: number;
+}
+
+const initialState: SyncSliceState = {
+  isOnline: true,
+  errorCode: null,
+  isFirstSyncComplete: false,
+  firstSyncRecordCount: 0,
+  lastSyncedAt: null,
+  replicaGeneration: 0,
+};
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    connectivityChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isOnline = payload;
+    },
+    syncEnded(state, { payload }: PayloadAction<ErrorCode | null>) {
+      state.errorCode = payload;
+    },
+    replicaStateChanged(state, { payload }: PayloadAction<ReplicaState | null>) {
+      // A first sync that has resumed is no longer failed, although its cycle may run for minutes.
+      if (payload && !state.isFirstSyncComplete) state.errorCode = null;
+      state.isFirstSyncComplete = payload?.isComplete ?? false;
+      state.firstSyncRecordCount = payload?.recordCount ?? 0;
+      state.lastSyncedAt = payload?.lastSyncedAt ?? null;
+      if (!payload) state.replicaGeneration += 1;
+    },
+  },
+  extraReducers(builder) {
+    builder.addCase(signedOut, ({ isOnline, replicaGeneration }) => ({
+      ...initialState,
+      isOnline,
+      replicaGeneration: replicaGeneration + 1,
+    }));
+  },
+});
+
+export const { connectivityChanged, syncEnded, replicaStateChanged } = syncSlice.actions;

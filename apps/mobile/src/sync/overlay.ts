@@ -1,0 +1,103 @@
+// The replica shows the server's records with the queue applied on top.
+import { groupBy } from '@toshdaftar/domain';
+
+import { getRecordRows, type RecordRow, type RowChange } from '../database/recordRows';
+import { isEntry, type AnyRecord, type Entity, type SyncState } from '../database/records';
+import { applyRowChanges } from '../database/rowChanges';
+import type { SqlDatabase } from '../database/sqlDatabase';
+import type { WageOptions } from '../database/wageTotals';
+import type { QueueItem } from './queue/queuedChange';
+import { pickFields } from './requestBodies';
+
+export interface ServerRecord {
+  entity: Entity;
+  record: AnyRecord;
+}
+
+function applyChange(record: AnyRecord | null, change: QueueItem): AnyRecord | null {
+  // The server already has the record if only the response to its create was lost.
+  if (change.action === 'create') return record ?? change.record;
+  if (!record || record.deleted) return record;
+  if (change.action === 'delete') return { ...record, deleted: true };
+  if (isEntry(record)) return { ...change.record, version: record.version, createdAt: record.createdAt };
+  return { ...record, ...pickFields(change.record, change.changedFields ?? []) };
+}
+
+function getSyncState(latestItem: QueueItem, draft: AnyRecord | null, isCounted: boolean): SyncState {
+  const changeId = latestItem.id;
+  if (latestItem.status === 'pending') {
+    return { syncStatus: 'pending', rejection: null, changeId, draft: null, isCounted };
+  }
+  const rejection = latestItem.rejection ?? { code: 'dependency_rejected' };
+  const isRejectedDelete = isCounted && latestItem.action === 'delete';
+  return { syncStatus: 'rejected', rejection, changeId, draft: isRejectedDelete ? null : draft, isCounted };
+}
+
+/** @param items The queued changes of this record, in sequence order. */
+function buildRow(
+  entity: Entity,
+  serverRecord: AnyRecord | null,
+  items: readonly QueueItem[] = [],
+): RecordRow | null {
+  const countedRecord = items.filter(({ status }) => status === 'pending').reduce(applyChange, serverRecord);
+  const draft = items.filter(({ action }) => action !== 'delete').reduce(applyChange, serverRecord);
+  const record = countedRecord ?? draft;
+  if (!record) return null;
+
+  const latestItem = items.at(-1);
+  const syncState = latestItem ? getSyncState(latestItem, draft, countedRecord !== null) : null;
+  return { entity, id: record.id, record, serverRecord, syncState };
+}
+
+function groupItemsByRecordId(items: readonly QueueItem[], ids: readonly string[]): Map<string, QueueItem[]> {
+  const idSet = new Set(ids);
+  const relevantItems = items.filter(({ record }) => idSet.has(record.id));
+  return groupBy(relevantItems, ({ record }) => record.id);
+}
+
+/** Rebuilds the rows of `ids` from their server records and the queue `items`. */
+export async function applyQueue(
+  database: SqlDatabase,
+  ids: readonly string[],
+  items: readonly QueueItem[],
+  options: WageOptions,
+): Promise<boolean> {
+  const rows = await getRecordRows(database, ids);
+  const itemsByRecordId = groupItemsByRecordId(items, ids);
+  const changes = [...new Set(ids)].map((id): RowChange => {
+    const before = rows.get(id) ?? null;
+    const recordItems = itemsByRecordId.get(id);
+    const entity = before?.entity ?? recordItems?.[0]?.entity;
+    return { before, after: entity ? buildRow(entity, before?.serverRecord ?? null, recordItems) : null };
+  });
+  return applyRowChanges(database, changes, options);
+}
+
+/** Stores records from the server beneath the queue `items`. A lower version never replaces a higher one. */
+export async function storeServerRecords(
+  database: SqlDatabase,
+  serverRecords: readonly ServerRecord[],
+  items: readonly QueueItem[],
+  options: WageOptions,
+): Promise<boolean> {
+  const ids = serverRecords.map(({ record }) => record.id);
+  const rows = await getRecordRows(database, ids);
+  const itemsByRecordId = groupItemsByRecordId(items, ids);
+  const changes = serverRecords.flatMap(({ entity, record }): RowChange[] => {
+    const before = rows.get(record.id) ?? null;
+    if (before?.serverRecord && before.serverRecord.version > record.version) return [];
+    return [{ before, after: buildRow(entity, record, itemsByRecordId.get(record.id)) }];
+  });
+  return applyRowChanges(database, changes, options);
+}
+
+/** Returns the ids of the records whose queued changes differ between two states of the queue. */
+export function findAffectedRecordIds(before: readonly QueueItem[], after: readonly QueueItem[]): string[] {
+  const unmatchedItems = new Map(before.map((item) => [item.id, item]));
+  const affectedIds: string[] = [];
+  for (const item of after) {
+    if (unmatchedItems.get(item.id)?.status !== item.status) affectedIds.push(item.record.id);
+    unmatchedItems.delete(item.id);
+  }
+  return [...affectedIds, ...[...unmatchedItems.values()].map(({ record }) => record.id)];
+}
