@@ -3,6 +3,7 @@ export * from './access/permissions';
 export * from './access/visibility';
 export * from './collections';
 export * from './dates';
+export * from './entries/entryReference';
 export * from './entries/entrySchema';
 export * from './entries/entryWrites';
 export * from './entries/kindRules';
