@@ -1,3 +1,5 @@
+import type { Division, Ledger } from '@toshdaftar/domain';
+
 import { ExportScreen } from '../../screens/exportData/ExportScreen';
 import { MonthlyReportScreen } from '../../screens/reports/MonthlyReportScreen';
 import { TelegramSettingsScreen } from '../../screens/telegram/TelegramSettingsScreen';
@@ -5,6 +7,7 @@ import { RootStack } from '../rootStack';
 
 export type ReportParamList = {
   MonthlyReport: { month?: string } | undefined;
+  ReportEntries: { title: string; month: string; ledger: Ledger; subjectId?: string; division?: Division };
   Export: undefined;
   TelegramSettings: undefined;
 };
