@@ -48,3 +48,4 @@ export * from './timeZones';
 export * from './validation/reasons';
 export * from './wages/monthlyWages';
 export * from './wages/payTerms';
+export * from './ledgers/cashBook';

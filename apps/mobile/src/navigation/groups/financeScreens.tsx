@@ -19,8 +19,8 @@ import { RootStack } from '../rootStack';
 export type FinanceParamList = {
   AccountList: { type?: AccountType } | undefined;
   AccountDetail: DetailParams;
-  AccountForm: RecordFormParams | undefined;
-  TransferForm: EntryFormParams | undefined;
+  AccountForm: (RecordFormParams & { type?: AccountType }) | undefined;
+  TransferForm: (EntryFormParams & { toAccountId?: string }) | undefined;
   OtherIncomeForm: EntryFormParams | undefined;
   RefundForm: (EntryFormParams & { customerId?: string }) | undefined;
   OwnerContributionForm: EntryFormParams | undefined;
@@ -28,8 +28,8 @@ export type FinanceParamList = {
   LoanList: undefined;
   LoanDetail: DetailParams;
   LoanForm: RecordFormParams | undefined;
-  LoanReceiptForm: EntryFormParams | undefined;
-  LoanPaymentForm: EntryFormParams | undefined;
+  LoanReceiptForm: (EntryFormParams & { loanId?: string }) | undefined;
+  LoanPaymentForm: (EntryFormParams & { loanId?: string }) | undefined;
 };
 
 export const financeScreens = (
