@@ -12,7 +12,7 @@ export type PriceRange = Pick<Product, 'minPrice' | 'maxPrice'>;
 export type PriceViolation = 'below_minimum' | 'above_maximum';
 type SalePrice = Pick<EntryFields, 'price' | 'unit' | 'bagKg' | 'density'>;
 
-const PRICE_TERM_FIELDS = ['productId', 'unit', 'qty', 'price', 'customerId'] as const;
+export const PRICE_TERM_FIELDS = ['productId', 'unit', 'qty', 'price', 'customerId'] as const;
 
 /**
  * Returns the product's limits as prices per `unit`. Each is rounded towards the inside of the range,
