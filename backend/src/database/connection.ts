@@ -29,6 +29,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     types,
     keepAlive: true,
+    allowExitOnIdle: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // Releases the lock of a business if the process that holds it hangs.
