@@ -18,4 +18,6 @@ export interface EntryFormParams {
   /** For a form that serves several kinds. */
   kind?: EntryKind;
   division?: Division;
+  /** The account that a new entry starts with. */
+  accountId?: string;
 }

@@ -33,7 +33,7 @@ export interface EntryFormData {
   /** The values to edit, which are the rejected ones while a change is being fixed. `null` for a new entry. */
   entry: Entry | null;
   commonValues: EntryFormValues;
-  /** The edited entry's account, or else the last one used, or else the cash desk. */
+  /** The edited entry's or the route's account, or else the last one used, or else the cash desk. */
   defaultAccountId: string | null;
   /** Entries of the same kind, for defaults and chips: the member's own first, then the newest. */
   recentEntries: Entry[];
@@ -96,7 +96,7 @@ export function EntryFormLoader({ kind, params = {}, children }: EntryFormLoader
         date: entry?.date ?? today,
         note: entry?.note ?? '',
       },
-      defaultAccountId: entry?.accountId ?? chooseAccountId(accounts, recentEntries),
+      defaultAccountId: entry?.accountId ?? params.accountId ?? chooseAccountId(accounts, recentEntries),
     };
   };
 
