@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ACCOUNT_TYPES, canViewFinances, summarizeDebts, sumMoney } from '@toshdaftar/domain';
+import { ACCOUNT_TYPES, canViewFinances, sumBalances, summarizeDebts } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,10 +19,6 @@ const DEBT_CARDS = {
   customer: { labelKey: 'home.customersOwe', noun: 'customers', route: 'CustomerList' },
   worker: { labelKey: 'home.unpaidWages', noun: 'workers', route: 'WorkerList' },
 } as const;
-
-function sumBalances(accounts: readonly AccountWithBalance[]): number {
-  return sumMoney(accounts.map(({ balance }) => balance ?? 0));
-}
 
 function CashCard({ accounts }: { accounts: AccountWithBalance[] }): ReactElement {
   const { t } = useTranslation();
