@@ -49,8 +49,11 @@ const quantitySchema = threeDecimalSchema.test(
 export const positiveMoneySchema = moneySchema.test(positiveRule);
 /** Any sign. Blank means 0. */
 export const signedMoneySchema = moneySchema.transform(castBlankToZero).default(0);
+/** Blank means 0. */
+export const nonNegativeMoneySchema = signedMoneySchema.test(nonNegativeRule);
 
 export const positiveQuantitySchema = quantitySchema.test(positiveRule);
+export const nonNegativeQuantitySchema = quantitySchema.test(nonNegativeRule);
 export const signedQuantitySchema = quantitySchema.test(createRule('zero', (value) => value !== 0));
 
 export const bagKgSchema = threeDecimalSchema

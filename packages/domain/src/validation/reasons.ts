@@ -40,6 +40,7 @@ export const VALIDATION_MESSAGES = {
   same_account: 'must differ from accountId',
   same_product: 'must differ from productId',
   loan_requires_interest: 'is allowed only with expenseCategory interest',
+  loan_payment_empty: 'is required unless interestAmount is greater than 0',
   unit_not_allowed: 'needs a bagKg (for bag) or a density (for m3)',
   product_without_stock: 'refers to a product with tracksStock false',
   unknown_reference: 'refers to a record that does not exist in this business',
