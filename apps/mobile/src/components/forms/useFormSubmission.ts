@@ -8,6 +8,16 @@ import type { AppForm } from './useAppForm';
 /** Resolves to `'cancelled'` when the user declined a confirmation, which leaves the form open. */
 export type SubmitFields<Fields> = (fields: Fields) => Promise<'cancelled' | void>;
 
+/** Thrown by a form's `onSubmit` to show its own translated `message` under `field`. */
+export class FormFieldError extends Error {
+  readonly field: string;
+
+  constructor(field: string, message: string) {
+    super(message);
+    this.field = field;
+  }
+}
+
 interface FormSubmissionOptions<Values extends FieldValues, Fields> {
   form: AppForm<Values, Fields>;
   onSubmit: SubmitFields<Fields>;
@@ -39,9 +49,8 @@ export function useFormSubmission<Values extends FieldValues, Fields>(
   };
 
   const showSubmitError = (error: unknown): void => {
-    const fieldErrors = describeFieldErrors(error).filter(({ field }) =>
-      getShownFieldNames().includes(field),
-    );
+    const describedErrors = error instanceof FormFieldError ? [error] : describeFieldErrors(error);
+    const fieldErrors = describedErrors.filter(({ field }) => getShownFieldNames().includes(field));
     for (const { field, message } of fieldErrors) form.setError(field as FieldPath<Values>, { message });
     if (fieldErrors.length > 0) revealFields(fieldErrors.map(({ field }) => field));
     else setFormError(describeError(error));
