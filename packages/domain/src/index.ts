@@ -1,4 +1,5 @@
 export * from './access/divisions';
+export * from './access/permissionPresets';
 export * from './access/permissions';
 export * from './access/visibility';
 export * from './collections';
@@ -63,3 +64,7 @@ export * from './wages/workShare';
 export * from './loans/loanPayment';
 export * from './loans/loanReceipt';
 export * from './loans/loanSummary';
+export * from './entries/entryPreview';
+export * from './entries/salePayments';
+export * from './reports/divisionTotals';
+export * from './wages/entryEarnings';

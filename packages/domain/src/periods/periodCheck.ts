@@ -6,7 +6,7 @@ import type { Entry } from '../model/entry';
 import type { Product, Worker } from '../model/masterRecords';
 import type { Member } from '../model/member';
 import { getDateInTimeZone } from '../timeZones';
-import { getPayTerms } from '../wages/payTerms';
+import { expectsWorkedDays } from '../wages/attendance';
 import { getPeriodId, type PeriodKey } from './periodIds';
 
 export interface PeriodProblem {
@@ -110,10 +110,8 @@ function findWorkersWithoutDays({
   division,
   month,
 }: PeriodCheckInput): PeriodWarning[] {
-  const { toDate } = getMonthRange(month);
   return workers
-    .filter((worker) => worker.active && !worker.deleted && worker.divisionId === division)
-    .filter((worker) => getPayTerms(worker.rateHistory, toDate).payBasis === 'monthly')
+    .filter((worker) => worker.divisionId === division && expectsWorkedDays(worker, month))
     .filter((worker) => !workedWorkerIds.has(worker.id))
     .map(({ id }) => ({ code: 'worker_without_days', entity: 'worker', entityId: id }));
 }

@@ -1,0 +1,16 @@
+import { addDays, countDaysBetween, type DateRange } from './dates';
+
+/** Sets one end of `range`, and moves the other end only as far as a valid range of `maxDayCount` requires. */
+export function moveRangeEnd(
+  range: DateRange,
+  end: keyof DateRange,
+  date: string,
+  maxDayCount = Infinity,
+): DateRange {
+  const { fromDate, toDate } = { ...range, [end]: date };
+  if (fromDate > toDate) return { fromDate: date, toDate: date };
+  if (countDaysBetween(fromDate, toDate) < maxDayCount) return { fromDate, toDate };
+  return end === 'fromDate'
+    ? { fromDate, toDate: addDays(fromDate, maxDayCount - 1) }
+    : { fromDate: addDays(toDate, 1 - maxDayCount), toDate };
+}

@@ -1,0 +1,55 @@
+import { calculateBalance } from '../ledgers/balances';
+import { getPostings } from '../ledgers/postings';
+import type { Entry } from '../model/entry';
+import type { Customer } from '../model/masterRecords';
+import { fromHundredths, sumMoney } from '../numbers/money';
+
+export interface StatementRow {
+  entry: Entry;
+  soldAmount: number;
+  /** Equals `soldAmount` on a paid sale, and is negative on a refund. */
+  paidAmount: number;
+  /** The debt after the entry. */
+  debt: number;
+}
+
+/** `openingDebt` + `soldAmount` − `paidAmount` = `closingDebt`. A negative debt is an advance. */
+export interface Statement {
+  openingDebt: number;
+  rows: StatementRow[];
+  soldAmount: number;
+  paidAmount: number;
+  closingDebt: number;
+}
+
+export interface StatementInput {
+  customer: Pick<Customer, 'openingDebt'>;
+  /** The customer's ledger integer before the first date of the statement. */
+  earlierTotal: number;
+  /** The customer's sales, payments and refunds within the statement's dates, oldest first. */
+  entries: readonly Entry[];
+}
+
+function getDebtChange(entry: Entry): number {
+  return fromHundredths(getPostings(entry).find(({ ledger }) => ledger === 'customer')?.value ?? 0);
+}
+
+export function buildStatement({ customer, earlierTotal, entries }: StatementInput): Statement {
+  const openingDebt = calculateBalance(customer.openingDebt, earlierTotal);
+  const rows: StatementRow[] = [];
+  let debt = openingDebt;
+  for (const entry of entries) {
+    const debtChange = getDebtChange(entry);
+    const soldAmount = entry.kind === 'sale' ? entry.amount : 0;
+    debt = sumMoney([debt, debtChange]);
+    rows.push({ entry, soldAmount, paidAmount: sumMoney([soldAmount, -debtChange]), debt });
+  }
+
+  return {
+    openingDebt,
+    rows,
+    soldAmount: sumMoney(rows.map(({ soldAmount }) => soldAmount)),
+    paidAmount: sumMoney(rows.map(({ paidAmount }) => paidAmount)),
+    closingDebt: debt,
+  };
+}
