@@ -1,4 +1,3 @@
-import { addMonths, getMonth, MIN_DATE } from '@toshdaftar/domain';
 import { createContext, use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
@@ -7,19 +6,19 @@ import { useToday } from '../../hooks/data/useToday';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, RADII, SIZES } from '../../theme';
 import { AppText } from '../basics/AppText';
+import { Icon } from '../basics/Icon';
 import { Touchable } from '../basics/Touchable';
-import { PeriodStepper } from './PeriodStepper';
+import { MonthStepper, type MonthStepperProps } from './MonthStepper';
 
 interface DaySelection {
   selectedDates: readonly string[];
+  /** Selected dates that are drawn with a lock. They can still be pressed. */
+  lockedDates?: readonly string[];
   /** Without it the calendar is read-only. */
   onDayPress?: (date: string) => void;
 }
 
-interface MonthCalendarProps extends DaySelection {
-  month: string;
-  onMonthChange: (month: string) => void;
-}
+type MonthCalendarProps = DaySelection & MonthStepperProps;
 
 // The calendar memoizes its days, so they read the selection from a context.
 const DaySelectionContext = createContext<DaySelection>({ selectedDates: [] });
@@ -31,7 +30,7 @@ function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | nu
   const styles = useStyles();
   const today = useToday();
   const { formatDayMonth } = useFormatters();
-  const { selectedDates, onDayPress } = use(DaySelectionContext);
+  const { selectedDates, lockedDates, onDayPress } = use(DaySelectionContext);
   if (!dateData) return null;
 
   const date = dateData.dateString;
@@ -54,6 +53,7 @@ function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | nu
       <AppText variant="amount" tone={isSelected ? 'onAccent' : 'textPrimary'}>
         {dateData.day}
       </AppText>
+      {lockedDates?.includes(date) && <Icon name="lock-closed" tone="onAccent" size={11} />}
     </Touchable>
   );
 }
@@ -75,16 +75,9 @@ function WeekdayNames(): ReactElement {
 /** One month, from Monday. Days after today cannot be pressed. */
 export function MonthCalendar({ month, onMonthChange, ...selection }: MonthCalendarProps): ReactElement {
   const styles = useStyles();
-  const today = useToday();
-  const { formatMonth } = useFormatters();
   return (
     <View>
-      <PeriodStepper
-        label={formatMonth(month)}
-        hasPrevious={month > getMonth(MIN_DATE)}
-        hasNext={month < getMonth(today)}
-        onStep={(direction) => onMonthChange(addMonths(month, direction))}
-      />
+      <MonthStepper month={month} onMonthChange={onMonthChange} />
       <DaySelectionContext value={selection}>
         <Calendar
           hideExtraDays
