@@ -1,8 +1,22 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/layout/Screen';
+import { EntryFormLoader } from '../../components/entries/EntryFormLoader';
+import type { ScreenProps } from '../../navigation/types';
+import { CashEntryForm } from './CashEntryForm';
 
-// UNBUILT_SCREEN
-export function OwnerContributionFormScreen(): ReactElement {
-  return <Screen title="OwnerContributionForm" />;
+export function OwnerContributionFormScreen({ route }: ScreenProps<'OwnerContributionForm'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EntryFormLoader kind="owner_contribution" params={route.params}>
+      {(data) => (
+        <CashEntryForm
+          data={data}
+          direction="in"
+          title={t('terms.kinds.owner_contribution')}
+          hint={t('enterprise.contributionHint')}
+        />
+      )}
+    </EntryFormLoader>
+  );
 }

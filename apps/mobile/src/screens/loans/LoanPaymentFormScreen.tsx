@@ -1,8 +1,146 @@
-import type { ReactElement } from 'react';
+import {
+  MONEY_DECIMAL_COUNT,
+  parseLoanPayment,
+  splitLoanPayment,
+  sumMoney,
+  type LoanPayment,
+} from '@toshdaftar/domain';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/layout/Screen';
+import { AccountField } from '../../components/entries/AccountField';
+import {
+  EntryFormLoader,
+  type EntryFormData,
+  type EntryFormValues,
+} from '../../components/entries/EntryFormLoader';
+import { EntryFormScreen } from '../../components/entries/EntryFormScreen';
+import { AmountChip } from '../../components/forms/AmountChip';
+import { FormTotal } from '../../components/forms/FormTotal';
+import { MoneyField } from '../../components/forms/NumberField';
+import { setFormValue, useAppForm, type AppForm } from '../../components/forms/useAppForm';
+import type { SubmitFields } from '../../components/forms/useFormSubmission';
+import { useTypedNumber } from '../../components/forms/useTypedNumber';
+import { Stack } from '../../components/layout/Stack';
+import { useLoanWithSummary } from '../../hooks/data/useLoanEntries';
+import { createRecordId } from '../../hooks/data/useSaveWrites';
+import { useToday } from '../../hooks/data/useToday';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { ScreenProps } from '../../navigation/types';
+import { LoanEntryForm } from './LoanEntryForm';
+import { LoanField } from './LoanField';
+import { useSaveLoanWrites } from './useSaveLoanWrites';
 
-// UNBUILT_SCREEN
-export function LoanPaymentFormScreen(): ReactElement {
-  return <Screen title="LoanPaymentForm" />;
+interface PaymentValues extends EntryFormValues {
+  loanId: string | null;
+  /** The principal part. */
+  amount: string;
+  interestAmount: string;
+  accountId: string | null;
+}
+
+function PaymentTotal({ control }: Pick<AppForm<PaymentValues, LoanPayment>, 'control'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, currencyLabel } = useFormatters();
+  const principalAmount = useTypedNumber({ control, name: 'amount' }, MONEY_DECIMAL_COUNT) ?? 0;
+  const interestAmount = useTypedNumber({ control, name: 'interestAmount' }, MONEY_DECIMAL_COUNT) ?? 0;
+  const total = sumMoney([principalAmount, interestAmount]);
+  return <FormTotal label={t('common.total')} value={formatAmount(total)} unit={currencyLabel} />;
+}
+
+function NewPaymentForm({
+  data,
+  initialLoanId,
+}: {
+  data: EntryFormData;
+  initialLoanId: string | undefined;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const today = useToday();
+  const [interestId] = useState(createRecordId);
+  const form = useAppForm<PaymentValues, LoanPayment>(
+    {
+      ...data.commonValues,
+      loanId: initialLoanId ?? null,
+      amount: '',
+      interestAmount: '',
+      accountId: data.defaultAccountId,
+    },
+    (values) => parseLoanPayment(values, today),
+  );
+  const { control } = form;
+  const [loanId, date] = useWatch({ control, name: ['loanId', 'date'] });
+  const { outstandingPrincipal = 0, unpaidInterest = 0 } = useLoanWithSummary(loanId, date).data ?? {};
+  const saveWrites = useSaveLoanWrites(
+    form,
+    'amount',
+    t('loans.aboveOutstanding', { amount: formatMoney(outstandingPrincipal) }),
+  );
+
+  const savePayment: SubmitFields<LoanPayment> = (payment) => {
+    const inputs = splitLoanPayment(payment, { repaymentId: data.id, interestId });
+    return saveWrites(inputs.map((input) => ({ entity: 'entry', action: 'create', input })));
+  };
+
+  return (
+    <EntryFormScreen
+      form={form}
+      data={data}
+      title={t('loans.newPayment')}
+      total={<PaymentTotal control={control} />}
+      onSubmit={savePayment}
+    >
+      <LoanField control={control} name="loanId" />
+      <Stack gap="sm">
+        <MoneyField
+          control={control}
+          name="amount"
+          label={t('loans.principalPart')}
+          placeholder="0"
+          autoFocus={loanId !== null}
+        />
+        <AmountChip
+          label={t('loans.wholePrincipal')}
+          amount={outstandingPrincipal}
+          onSelect={(text) => setFormValue(form, 'amount', text)}
+        />
+      </Stack>
+      <Stack gap="sm">
+        <MoneyField
+          control={control}
+          name="interestAmount"
+          label={t('terms.categories.interest')}
+          placeholder="0"
+        />
+        <AmountChip
+          label={t('loans.estimatedInterest')}
+          amount={unpaidInterest}
+          onSelect={(text) => setFormValue(form, 'interestAmount', text)}
+        />
+      </Stack>
+      <AccountField control={control} name="accountId" label={t('entries.paidFrom')} />
+    </EntryFormScreen>
+  );
+}
+
+/** A new payment is saved as up to two entries, which are afterwards edited separately. */
+export function LoanPaymentFormScreen({ route }: ScreenProps<'LoanPaymentForm'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EntryFormLoader kind="loan_repay" params={route.params}>
+      {(data) =>
+        data.entry ? (
+          <LoanEntryForm
+            data={data}
+            amountHint={t('loans.repaymentHint')}
+            accountLabel={t('entries.paidFrom')}
+          />
+        ) : (
+          <NewPaymentForm data={data} initialLoanId={route.params?.loanId} />
+        )
+      }
+    </EntryFormLoader>
+  );
 }

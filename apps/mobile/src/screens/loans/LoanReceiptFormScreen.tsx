@@ -1,8 +1,22 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/layout/Screen';
+import { EntryFormLoader } from '../../components/entries/EntryFormLoader';
+import type { ScreenProps } from '../../navigation/types';
+import { LoanEntryForm } from './LoanEntryForm';
 
-// UNBUILT_SCREEN
-export function LoanReceiptFormScreen(): ReactElement {
-  return <Screen title="LoanReceiptForm" />;
+export function LoanReceiptFormScreen({ route }: ScreenProps<'LoanReceiptForm'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EntryFormLoader kind="loan_in" params={route.params}>
+      {(data) => (
+        <LoanEntryForm
+          data={data}
+          initialLoanId={route.params?.loanId}
+          amountHint={t('loans.receiptHint')}
+          accountLabel={t('entries.paidInto')}
+        />
+      )}
+    </EntryFormLoader>
+  );
 }

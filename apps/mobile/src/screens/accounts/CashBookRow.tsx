@@ -1,0 +1,60 @@
+import { fromLedgerValue, type CashBookDay } from '@toshdaftar/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/basics/AppText';
+import { EntryRow } from '../../components/entries/EntryRow';
+import type { CashBookEntry } from '../../hooks/data/useCashBook';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles, RADII, SPACING } from '../../theme';
+
+/** The top of a day's card. The closing balance is in the heading above it. */
+export function DayTotals({ day }: { day: CashBookDay }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatAmount, formatSignedAmount, formatRelativeDate } = useFormatters();
+  const figures = [
+    { label: t('accounts.dayOpening'), value: formatAmount(day.openingBalance) },
+    { label: t('accounts.dayIn'), value: formatSignedAmount(day.inAmount) },
+    { label: t('accounts.dayOut'), value: formatSignedAmount(-day.outAmount) },
+  ];
+  return (
+    <View role="group" aria-label={formatRelativeDate(day.date)} style={styles.totals}>
+      {figures.map(({ label, value }) => (
+        <View key={label} accessible style={styles.figure}>
+          <AppText variant="secondary">{label}</AppText>
+          <AppText variant="control">{value}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** An entry as this account sees it: a transfer has a sign, and the caption is the balance after it. */
+export function CashBookRow({ entry }: { entry: CashBookEntry }): ReactElement {
+  const { formatAmount, formatSignedAmount } = useFormatters();
+  return (
+    <EntryRow
+      entry={entry}
+      value={formatSignedAmount(fromLedgerValue('account', entry.postingValue))}
+      valueTone={entry.postingValue > 0 ? 'positive' : 'negative'}
+      caption={entry.balanceAfter === null ? undefined : formatAmount(entry.balanceAfter)}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+    // One less than the card's radius, which includes its border.
+    borderTopLeftRadius: RADII.card - 1,
+    borderTopRightRadius: RADII.card - 1,
+    backgroundColor: colors.surfaceRaised,
+  },
+  figure: { flexGrow: 1, minWidth: '30%' },
+}));

@@ -1,0 +1,44 @@
+import { MONEY_DECIMAL_COUNT, sumMoney } from '@toshdaftar/domain';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { FieldProps } from '../../components/forms/useAppForm';
+import { useTypedNumber } from '../../components/forms/useTypedNumber';
+import { Notice } from '../../components/states/Notice';
+import { useAccount } from '../../hooks/data/useAccounts';
+import { useEntry } from '../../hooks/data/useEntries';
+import { useFormatters } from '../../hooks/useFormatters';
+
+interface OverdraftNoticeProps<Values extends FieldValues, Fields> extends Pick<
+  FieldProps<Values, Fields>,
+  'control' | 'name'
+> {
+  /** The account that pays the amount typed into the field `name`. */
+  accountId: string | null;
+  entryId: string;
+}
+
+/** Warns that a payout takes its account below zero. It does not block, since a receipt may be entered later. */
+export function OverdraftNotice<Values extends FieldValues, Fields>(
+  props: OverdraftNoticeProps<Values, Fields>,
+): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const amount = useTypedNumber(props, MONEY_DECIMAL_COUNT);
+  const account = useAccount(props.accountId).data;
+  const storedEntry = useEntry(props.entryId).data;
+  if (!amount || !account || account.balance === null) return null;
+
+  // The balance already has the stored version of an edited entry subtracted.
+  const storedAmount =
+    storedEntry?.isCounted && storedEntry.accountId === account.id ? storedEntry.amount : 0;
+  const balanceAfter = sumMoney([account.balance, storedAmount, -amount]);
+  if (balanceAfter >= 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={t('enterprise.overdraft', { name: account.name, balance: formatMoney(balanceAfter) })}
+    />
+  );
+}
