@@ -38,10 +38,12 @@ export function useQueueActions(): QueueActions {
 }
 
 /** Returns the entries of a period that have an unsent change, for the period check. */
+export function listPendingEntryIds(items: readonly QueueItem[], periodId: string): string[] {
+  const periodItems = items.filter((item) => getChangePeriodIds(item).includes(periodId));
+  return [...new Set(periodItems.map(({ record }) => record.id))];
+}
+
 export function usePendingEntryIds(periodId: string): string[] {
   const { items } = useQueue();
-  return useMemo(() => {
-    const periodItems = items.filter((item) => getChangePeriodIds(item).includes(periodId));
-    return [...new Set(periodItems.map(({ record }) => record.id))];
-  }, [items, periodId]);
+  return useMemo(() => listPendingEntryIds(items, periodId), [items, periodId]);
 }

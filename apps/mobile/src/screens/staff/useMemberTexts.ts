@@ -1,0 +1,46 @@
+import {
+  findPermissionPreset,
+  getDateInTimeZone,
+  getGrantedDivisions,
+  isOwner,
+  type Member,
+} from '@toshdaftar/domain';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../hooks/data/useSession';
+import { useFormatters } from '../../hooks/useFormatters';
+
+interface MemberTexts {
+  /** The role, the preset that the permissions match, or else the divisions that the member can view. */
+  describeAccess: (member: Member) => string;
+  /** `Today, 14:05` */
+  formatLastSync: (member: Member) => string;
+  /** `Last sync: Today, 14:05` */
+  describeLastSync: (member: Member) => string;
+}
+
+export function useMemberTexts(): MemberTexts {
+  const { t } = useTranslation();
+  const { timeZone } = useSession().business;
+  const { formatRelativeDate, formatTime } = useFormatters();
+
+  const describeAccess = (member: Member): string => {
+    if (isOwner(member)) return t('terms.roles.owner');
+    const preset = findPermissionPreset(member.permissions);
+    if (preset) return t(`staff.presets.${preset.name}`);
+    const divisionNames = getGrantedDivisions(member, 'view').map((division) =>
+      t(`terms.divisions.${division}`),
+    );
+    return divisionNames.join(', ') || t('staff.noAccess');
+  };
+
+  const formatLastSync = ({ lastSyncedAt }: Member): string => {
+    if (lastSyncedAt === null) return t('staff.never');
+    return `${formatRelativeDate(getDateInTimeZone(new Date(lastSyncedAt), timeZone))}, ${formatTime(lastSyncedAt)}`;
+  };
+
+  const describeLastSync = (member: Member): string =>
+    t('staff.lastSyncAt', { time: formatLastSync(member) });
+
+  return { describeAccess, formatLastSync, describeLastSync };
+}
