@@ -1,8 +1,12 @@
 import { authRoutes } from './authRoutes';
 import { businessRoutes } from './businessRoutes';
 import { entryRoutes } from './entryRoutes';
+import { logRoutes } from './logRoutes';
 import { masterRecordRoutes } from './masterRecordRoutes';
+import { periodRoutes } from './periodRoutes';
+import { staffRoutes } from './staffRoutes';
 import { syncRoutes } from './syncRoutes';
+import { telegramRoutes } from './telegramRoutes';
 
 /**
  * Handlers by `METHOD /path/:parameter`. Each takes `{ state, member, params, query, body }` and returns the
@@ -14,6 +18,10 @@ const ROUTES = {
   ...masterRecordRoutes,
   ...entryRoutes,
   ...syncRoutes,
+  ...staffRoutes,
+  ...periodRoutes,
+  ...logRoutes,
+  ...telegramRoutes,
 };
 
 /** @param requestLine For example `PATCH /entries/7c…`. */
