@@ -43,6 +43,11 @@ export function findPriceViolation(sale: SalePrice, product: Product): PriceViol
   return null;
 }
 
+/** Returns whether the owner's override of `storedSale` still applies after its edit to `sale`. */
+export function keepsPriceOverride(storedSale: EntryFields, sale: EntryFields): boolean {
+  return storedSale.priceOverride && !hasChangedField(storedSale, sale, PRICE_TERM_FIELDS);
+}
+
 interface PriceOverrideRequest {
   sale: EntryFields;
   /** The stored sale when it is edited, otherwise `null`. */

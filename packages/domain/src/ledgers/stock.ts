@@ -5,7 +5,9 @@ import type { Posting } from './ledgers';
 export type StockMovement = Pick<Posting, 'date' | 'value'>;
 
 /** Returns the entry's quantity in its stock unit, or 0 if its product has no stock. */
-export function getStockQuantity(entry: Entry): number {
+export function getStockQuantity(
+  entry: Pick<Entry, 'qty' | 'unit' | 'bagKg' | 'density' | 'tonnes' | 'stockUnit'>,
+): number {
   const { qty, unit, tonnes, stockUnit } = entry;
   if (stockUnit === null || qty === null || unit === null || tonnes === null) return 0;
   if (stockUnit === 't') return tonnes;

@@ -1,0 +1,49 @@
+import { object } from 'yup';
+
+import type { EntryFields } from '../model/entry';
+import { positiveMoneySchema } from '../validation/numberSchemas';
+import { castFields } from '../validation/parseFields';
+import { idSchema } from '../validation/textSchemas';
+import { parseEntryFields } from './entrySchema';
+import type { EntryClassification } from './kindIssues';
+
+export const PAYMENT_MODES = ['credit', 'paid', 'part_paid'] as const;
+export type PaymentMode = (typeof PAYMENT_MODES)[number];
+
+export interface SaleFields {
+  sale: EntryFields;
+  /** The `payment_in` that follows a part-paid sale, which is itself a credit sale. */
+  partPayment: EntryFields | null;
+}
+
+const accountSchema = object({ accountId: idSchema.required() });
+const partPaymentSchema = accountSchema.shape({ amount: positiveMoneySchema.required() });
+
+/**
+ * Like `parseEntryFields`, for a sale with a `paymentMode`. `accountId` is ignored on credit, and `amount`
+ * is the part that is paid.
+ * @throws FieldValidationError
+ */
+export function parseSaleFields(
+  values: EntryClassification & { paymentMode: PaymentMode },
+  today: string,
+): SaleFields {
+  if (values.paymentMode === 'paid') {
+    const { issues } = castFields(accountSchema, values);
+    return { sale: parseEntryFields(values, today, issues), partPayment: null };
+  }
+  const creditValues = { ...values, accountId: null };
+  if (values.paymentMode === 'credit') {
+    return { sale: parseEntryFields(creditValues, today), partPayment: null };
+  }
+
+  const { fields, issues } = castFields(partPaymentSchema, values);
+  const sale = parseEntryFields(creditValues, today, issues);
+  const paymentValues = {
+    ...fields,
+    division: values.division,
+    date: sale.date,
+    customerId: sale.customerId,
+  };
+  return { sale, partPayment: parseEntryFields({ ...paymentValues, kind: 'payment_in' }, today) };
+}
