@@ -1,4 +1,5 @@
-import { getCreatableDivisions } from '@toshdaftar/domain';
+import { useNavigation } from '@react-navigation/native';
+import { getCreatableDivisions, type Entry } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { ENTRY_KIND_ICONS } from '../../components/records/appearance';
 import { useSession } from '../../hooks/data/useSession';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { SPACING } from '../../theme';
+import { RepeatSaleRows, useRepeatableSales } from '../sales/RepeatSaleRows';
 
 const QUICK_ENTRY_KINDS = ['sale', 'expense', 'payment_in', 'production'] as const;
 type QuickEntryKind = (typeof QUICK_ENTRY_KINDS)[number];
@@ -25,10 +27,18 @@ export function NewEntrySheet(sheetProps: SheetProps): ReactElement {
   const { t } = useTranslation();
   const kinds = useQuickEntryKinds();
   const { openNewEntryForm } = useOpenRecord();
+  const navigation = useNavigation();
+  // Read before the sheet opens: rows that arrived later would move the tiles under the user's finger.
+  const repeatableSales = useRepeatableSales();
 
   const selectKind = (kind: QuickEntryKind): void => {
     sheetProps.onClose();
     openNewEntryForm(kind);
+  };
+
+  const repeatSale = ({ id, division }: Entry): void => {
+    sheetProps.onClose();
+    navigation.navigate('SaleForm', { division, repeatedEntryId: id });
   };
 
   return (
@@ -44,6 +54,7 @@ export function NewEntrySheet(sheetProps: SheetProps): ReactElement {
           </Card>
         ))}
       </View>
+      {repeatableSales.length > 0 && <RepeatSaleRows sales={repeatableSales} onSelect={repeatSale} />}
     </BottomSheet>
   );
 }

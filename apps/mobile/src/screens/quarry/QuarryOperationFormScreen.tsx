@@ -1,8 +1,62 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/layout/Screen';
+import { EntryFormScreen } from '../../components/entries/EntryFormScreen';
+import { useEntryForm } from '../../components/entries/useEntryForm';
+import { SegmentField } from '../../components/forms/ChoiceFields';
+import { ProductField } from '../../components/work/ProductField';
+import { QuantityField } from '../../components/work/QuantityField';
+import { StockAfterTotal } from '../../components/work/StockAfterTotal';
+import { listDistinctPlates, TruckFields } from '../../components/work/TruckFields';
+import { useMeasuredQuantity } from '../../components/work/useChosenProduct';
+import { getInitialWorkValues, requiresProduct, type WorkFormProps } from '../../components/work/workForm';
+import { WorkFormLoader, type WorkFormData } from '../../components/work/WorkFormLoader';
+import { WorkerListField } from '../../components/workerPicker/WorkerListField';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { ScreenProps } from '../../navigation/types';
+import { OPERATION_KINDS } from './operationKinds';
 
-// UNBUILT_SCREEN
-export function QuarryOperationFormScreen(): ReactElement {
-  return <Screen title="QuarryOperationForm" />;
+function QuantityWithTonnesField(props: WorkFormProps): ReactElement {
+  const { formatQuantity } = useFormatters();
+  const quantity = useMeasuredQuantity(props.form);
+  const hint = quantity && quantity.unit !== 't' ? `= ${formatQuantity(quantity.tonnes, 't')}` : undefined;
+  return <QuantityField {...props} hint={hint} />;
+}
+
+function QuarryOperationForm({ data }: { data: WorkFormData }): ReactElement {
+  const { t } = useTranslation();
+  const form = useEntryForm(getInitialWorkValues(data, useFormatters()));
+  const [kind, productId] = useWatch({ control: form.control, name: ['kind', 'productId'] });
+
+  return (
+    <EntryFormScreen
+      form={form}
+      data={data}
+      title={t(data.entry ? `terms.kinds.${kind}` : 'quarry.newOperation')}
+      total={kind === 'extraction' && <StockAfterTotal form={form} data={data} />}
+    >
+      {!data.entry && (
+        <SegmentField
+          control={form.control}
+          name="kind"
+          label={t('quarry.operationType')}
+          options={OPERATION_KINDS.map((value) => ({ value, label: t(`quarry.operations.${value}`) }))}
+          onSelect={() => form.clearErrors(['productId', 'qty'])}
+        />
+      )}
+      <ProductField form={form} data={data} />
+      {(requiresProduct(kind) || productId !== null) && <QuantityWithTonnesField form={form} data={data} />}
+      <TruckFields form={form} suggestedPlates={listDistinctPlates(data.recentEntries)} />
+      <WorkerListField form={form} data={data} />
+    </EntryFormScreen>
+  );
+}
+
+export function QuarryOperationFormScreen({ route }: ScreenProps<'QuarryOperationForm'>): ReactElement {
+  return (
+    <WorkFormLoader kind={route.params?.kind ?? 'extraction'} params={route.params}>
+      {(data) => <QuarryOperationForm data={data} />}
+    </WorkFormLoader>
+  );
 }

@@ -1,8 +1,103 @@
+import { parseSaleFields, type Division } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/layout/Screen';
+import { CustomerField } from '../../components/entries/CustomerField';
+import { EntryFormScreen } from '../../components/entries/EntryFormScreen';
+import { useAppForm } from '../../components/forms/useAppForm';
+import { ProductField } from '../../components/work/ProductField';
+import { listDistinctPlates, TruckFields } from '../../components/work/TruckFields';
+import {
+  findSoleProduct,
+  getOfferedProducts,
+  getProductValues,
+  setProductValues,
+  type WorkForm,
+} from '../../components/work/workForm';
+import { WorkFormLoader, type WorkFormData } from '../../components/work/WorkFormLoader';
+import { WorkerChipsField } from '../../components/workerPicker/WorkerChipsField';
+import { useCustomerPlates } from '../../hooks/data/useCustomerSales';
+import { useProducts } from '../../hooks/data/useProducts';
+import { useToday } from '../../hooks/data/useToday';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { ScreenProps } from '../../navigation/types';
+import { PaymentFields } from './PaymentFields';
+import { QuantityAndPriceFields } from './QuantityAndPriceFields';
+import { SaleTotal } from './SaleTotal';
+import { getDefaultTrips, getInitialSaleValues } from './saleValues';
+import { useSaveSale } from './useSaveSale';
 
-// UNBUILT_SCREEN
-export function SaleFormScreen(): ReactElement {
-  return <Screen title="SaleForm" />;
+interface SaleFormProps {
+  data: WorkFormData;
+  initialCustomerId: string | null;
+}
+
+function SaleForm({ data, initialCustomerId }: SaleFormProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const products = useProducts().data;
+  const initialValues = getInitialSaleValues(data, initialCustomerId, useFormatters());
+  const form: WorkForm = useAppForm(initialValues, (values) => ({
+    ...parseSaleFields(values, today).sale,
+    kind: values.kind,
+    division: values.division,
+  }));
+  const { control } = form;
+  const saveSale = useSaveSale({ form, data });
+  const [division, customerId, paymentMode] = useWatch({
+    control,
+    name: ['division', 'customerId', 'paymentMode'],
+  });
+  const customerPlates = useCustomerPlates(customerId).data ?? [];
+
+  const divisionSales = data.recentEntries.filter((sale) => sale.division === division);
+  const walkInSales = divisionSales.filter((sale) => sale.customerId === null);
+  const isWalkIn = customerId === null && paymentMode === 'paid';
+
+  const applyDivision = (newDivision: Division): void => {
+    const { productId, trips } = form.getValues();
+    if (trips === getDefaultTrips(division)) form.setValue('trips', getDefaultTrips(newDivision));
+    form.clearErrors('workerIds');
+
+    const offeredProducts = getOfferedProducts(products, { kind: 'sale', division: newDivision });
+    if (offeredProducts.some(({ id }) => id === productId)) return;
+    setProductValues(form, getProductValues(findSoleProduct(offeredProducts), null));
+  };
+
+  return (
+    <EntryFormScreen
+      form={form}
+      data={data}
+      title={t(data.entry ? 'terms.kinds.sale' : 'sales.newSale')}
+      submitLabel={t('sales.save')}
+      total={<SaleTotal form={form} />}
+      onSubmit={saveSale}
+      onDivisionSelect={applyDivision}
+    >
+      <CustomerField
+        control={control}
+        name="customerId"
+        label={t('terms.entities.customer')}
+        suggestedIds={divisionSales.map((sale) => sale.customerId)}
+        noneLabel={paymentMode === 'paid' ? t('terms.walkInBuyer') : undefined}
+      />
+      <ProductField form={form} data={data} />
+      <QuantityAndPriceFields form={form} data={data} />
+      <PaymentFields form={form} data={data} />
+      <WorkerChipsField form={form} data={data} />
+      <TruckFields
+        form={form}
+        suggestedPlates={isWalkIn ? listDistinctPlates(walkInSales) : customerPlates}
+      />
+    </EntryFormScreen>
+  );
+}
+
+export function SaleFormScreen({ route }: ScreenProps<'SaleForm'>): ReactElement {
+  return (
+    <WorkFormLoader kind="sale" params={route.params}>
+      {(data) => <SaleForm data={data} initialCustomerId={route.params?.customerId ?? null} />}
+    </WorkFormLoader>
+  );
 }

@@ -1,0 +1,86 @@
+import { groupNumberText } from '@toshdaftar/domain';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Field } from '../../components/forms/Field';
+import { InputBox } from '../../components/forms/InputBox';
+import { NumberField } from '../../components/forms/NumberField';
+import { QuantityField } from '../../components/work/QuantityField';
+import { useChosenProduct, useMeasuredQuantity } from '../../components/work/useChosenProduct';
+import { discardTypedTonnes, type WorkForm, type WorkFormProps } from '../../components/work/workForm';
+import { useFormatters } from '../../hooks/useFormatters';
+import { SPACING } from '../../theme';
+
+/** Shows the calculated tonnes until they are typed over. */
+function TonnesField({ form }: { form: WorkForm }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumberInput, formatQuantity } = useFormatters();
+  const { field, fieldState } = useController({ control: form.control, name: 'tonnes' });
+  const countedTonnes = useMeasuredQuantity(form)?.tonnes;
+  const calculatedTonnes = useMeasuredQuantity(form, { tonnes: null })?.tonnes;
+  const calculatedText = formatNumberInput(calculatedTonnes);
+  const label = t('terms.fields.tonnes');
+  const hint =
+    calculatedTonnes === undefined || calculatedTonnes === countedTonnes
+      ? undefined
+      : t('crusher.calculatedTonnes', { quantity: formatQuantity(calculatedTonnes, 't') });
+
+  return (
+    <Field name="tonnes" label={label} hint={hint} error={fieldState.error?.message}>
+      <InputBox
+        isNumeric
+        inputMode="decimal"
+        enterKeyHint="done"
+        selectTextOnFocus
+        label={label}
+        placeholder={calculatedText}
+        value={field.value ?? calculatedText}
+        hasError={fieldState.invalid}
+        onChangeText={(text) => field.onChange(groupNumberText(text))}
+      />
+    </Field>
+  );
+}
+
+/** What a shift made: bags, bag weight and tonnes, or a bulk quantity. */
+export function OutputFields({ form, data }: WorkFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumberInput } = useFormatters();
+  const chosen = useChosenProduct(form);
+  const isBagged = chosen?.unit === 'bag';
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.quantity}>
+        <QuantityField form={form} data={data} label={isBagged ? t('terms.units.bag') : undefined} />
+      </View>
+      {isBagged && (
+        <View style={styles.weight}>
+          <NumberField
+            control={form.control}
+            name="bagKg"
+            label={t('terms.fields.bagKg')}
+            suffix={t('terms.kilogram')}
+            placeholder={formatNumberInput(chosen.product.bagKg)}
+            selectTextOnFocus
+            onChangeText={() => discardTypedTonnes(form)}
+          />
+        </View>
+      )}
+      {chosen && chosen.unit !== 't' && (
+        <View style={styles.weight}>
+          <TonnesField form={form} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  // Wider than the other two, because it also holds the unit button.
+  quantity: { flex: 4 },
+  weight: { flex: 3 },
+});

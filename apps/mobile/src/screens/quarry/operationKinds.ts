@@ -1,0 +1,1 @@
+export const OPERATION_KINDS = ['extraction', 'blasting', 'loading'] as const;

@@ -1,0 +1,96 @@
+import {
+  calculateSaleAmount,
+  canViewFinances,
+  isOwner,
+  keepsPriceOverride,
+  parseSaleFields,
+} from '@toshdaftar/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { buildEntryWrite, type ParsedEntry } from '../../components/entries/useEntryForm';
+import { FormFieldError, type SubmitFields } from '../../components/forms/useFormSubmission';
+import { useConfirmation } from '../../components/overlays/ConfirmProvider';
+import { useChosenProduct } from '../../components/work/useChosenProduct';
+import type { WorkFormProps } from '../../components/work/workForm';
+import { getErrorCode } from '../../hooks/data/errors';
+import {
+  createRecordId,
+  useFindStockShortage,
+  useSaveWrites,
+  type StockShortage,
+  type Write,
+} from '../../hooks/data/useSaveWrites';
+import { useSession } from '../../hooks/data/useSession';
+import { useToday } from '../../hooks/data/useToday';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePriceText } from './usePriceText';
+
+/** Returns the Save of the sale form, which asks about a price outside the limits and about missing stock. */
+export function useSaveSale({ form, data }: WorkFormProps): SubmitFields<ParsedEntry> {
+  const { t } = useTranslation();
+  const { member } = useSession();
+  const { formatAmount, formatQuantity } = useFormatters();
+  const { describeViolation } = usePriceText();
+  const today = useToday();
+  const chosen = useChosenProduct(form);
+  const requestConfirmation = useConfirmation();
+  const findStockShortage = useFindStockShortage();
+  const saveWrites = useSaveWrites();
+  const [paymentId] = useState(createRecordId);
+
+  const buildWrites = (sale: ParsedEntry): Write[] => {
+    const saleWrite = buildEntryWrite(data, sale);
+    const { partPayment } = parseSaleFields(form.getValues(), today);
+    if (!partPayment) return [saleWrite];
+
+    const saleAmount = calculateSaleAmount(sale.qty ?? 0, sale.price ?? 0);
+    if (partPayment.amount >= saleAmount) {
+      throw new FormFieldError('amount', t('sales.partTooLarge', { total: formatAmount(saleAmount) }));
+    }
+    const payment: ParsedEntry = { ...partPayment, kind: 'payment_in', division: sale.division };
+    return [saleWrite, buildEntryWrite({ id: paymentId, entry: null }, payment)];
+  };
+
+  const confirmShortage = ({ lowestStock, stockUnit }: StockShortage, date: string): Promise<boolean> => {
+    const message = t('sales.shortage.message', {
+      product: chosen?.product.name ?? '',
+      quantity: formatQuantity(lowestStock, stockUnit),
+    });
+    const usesPastStock = date < today && canViewFinances(member);
+    return requestConfirmation({
+      title: t('sales.shortage.title'),
+      message: usesPastStock ? `${message} ${t('sales.shortage.backDated')}` : message,
+      confirmLabel: t('sales.shortage.confirm'),
+    });
+  };
+
+  const confirmOverride = (violation: string): Promise<boolean> =>
+    requestConfirmation({
+      title: t('sales.override.title'),
+      message: t('sales.override.message', { violation }),
+      confirmLabel: t('sales.override.confirm'),
+    });
+
+  const saveAfterStockCheck: SubmitFields<ParsedEntry> = async (sale) => {
+    const writes = buildWrites(sale);
+    const shortage = await findStockShortage(writes);
+    if (shortage && !(await confirmShortage(shortage, sale.date))) return 'cancelled';
+    await saveWrites(writes);
+    return undefined;
+  };
+
+  // The write itself decides whether the limits apply: they do to a new or fixed sale, but not to every edit.
+  return async (sale) => {
+    try {
+      const priceOverride = data.entry !== null && keepsPriceOverride(data.entry, sale);
+      return await saveAfterStockCheck({ ...sale, priceOverride });
+    } catch (error) {
+      const violation = getErrorCode(error) === 'price_limit' && chosen && describeViolation(sale, chosen);
+      if (!violation) throw error;
+      if (!isOwner(member)) throw new FormFieldError('price', violation);
+      if (!(await confirmOverride(violation))) return 'cancelled';
+      return saveAfterStockCheck({ ...sale, priceOverride: true });
+    }
+  };
+}

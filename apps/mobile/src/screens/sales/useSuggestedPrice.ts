@@ -1,0 +1,50 @@
+import { convertSalePrice, getAllowedUnits, type Entry } from '@toshdaftar/domain';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useChosenProduct } from '../../components/work/useChosenProduct';
+import type { WorkFormProps } from '../../components/work/workForm';
+import { useLastSale } from '../../hooks/data/useCustomerSales';
+import { useFormatters } from '../../hooks/useFormatters';
+
+interface SuggestedPrice {
+  /** The chosen customer's newest sale of the chosen product. */
+  lastSale: Entry | null;
+  /** Stops the suggestions, so that a typed price is never replaced. */
+  markPriceTyped: () => void;
+}
+
+/** Fills a new sale's price and unit from the repeated sale, or from the customer's last one of the product. */
+export function useSuggestedPrice({ form, data }: WorkFormProps): SuggestedPrice {
+  const { repeatedEntry } = data;
+  const { formatNumberInput } = useFormatters();
+  const [customerId, productId] = useWatch({ control: form.control, name: ['customerId', 'productId'] });
+  const chosen = useChosenProduct(form);
+  const { data: lastSale = null, isPending } = useLastSale(customerId, productId, data.id);
+  const isPriceTyped = useRef(data.entry !== null);
+
+  const isRepeated = repeatedEntry?.customerId === customerId && repeatedEntry.productId === productId;
+  const sourceSale = isRepeated ? repeatedEntry : lastSale;
+
+  const fillUnit = useEffectEvent(() => {
+    // Changing the unit would change the meaning of a number that is already typed.
+    if (isPriceTyped.current || form.getValues('qty') !== '' || !chosen || !sourceSale?.unit) return;
+    if (getAllowedUnits(chosen.factors).includes(sourceSale.unit)) form.setValue('unit', sourceSale.unit);
+  });
+
+  const fillPrice = useEffectEvent(() => {
+    if (isPriceTyped.current) return;
+    const price = chosen && sourceSale && convertSalePrice(sourceSale, chosen.unit, chosen.factors);
+    form.setValue('price', formatNumberInput(price), { shouldValidate: form.getFieldState('price').invalid });
+  });
+
+  // These follow the user's choices, not `lastSale`: a sync must not change a price that is on the screen.
+  useEffect(() => fillUnit(), [customerId, productId, isPending]);
+  useEffect(() => fillPrice(), [customerId, productId, isPending, chosen?.unit]);
+
+  const markPriceTyped = (): void => {
+    isPriceTyped.current = true;
+  };
+
+  return { lastSale, markPriceTyped };
+}
