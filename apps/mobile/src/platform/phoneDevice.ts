@@ -5,16 +5,25 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
 
+import { StorageError } from '../database/storageError';
 import type { CsvFile, DeviceServices, HtmlDocument } from './services';
 
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
 // iOS takes its margins from here. Android takes them from the document's `@page` rule.
 const MARGINS_IN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 
-async function shareCsv({ fileName, text }: CsvFile): Promise<void> {
+function appendText(file: File, text: string): void {
+  try {
+    file.write(text, { append: true });
+  } catch (error) {
+    throw new StorageError(`appending to ${file.name}`, error);
+  }
+}
+
+async function shareCsv({ fileName, chunks }: CsvFile): Promise<void> {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
-  file.write(text);
+  for await (const chunk of chunks) appendText(file, chunk);
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 

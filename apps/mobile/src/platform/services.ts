@@ -2,7 +2,8 @@ import type { SyncServices } from '../sync/services';
 
 export interface CsvFile {
   fileName: string;
-  text: string;
+  /** The text in order, so that a long export is never in memory as a whole. */
+  chunks: AsyncIterable<string>;
 }
 
 export interface HtmlDocument {
@@ -17,7 +18,7 @@ export interface DeviceServices {
   getLanguageCodes(): string[];
   getTimeZone(): string | null;
   playHaptic(): void;
-  /** Writes the text as UTF-8 and opens the share sheet. */
+  /** Appends each chunk to a UTF-8 file and opens the share sheet. Nothing is shared if `chunks` throws. */
   shareCsv(file: CsvFile): Promise<void>;
   /** Prints the document to an A4 PDF and opens the share sheet. */
   sharePdf(document: HtmlDocument): Promise<void>;

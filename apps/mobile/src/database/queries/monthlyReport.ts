@@ -1,11 +1,9 @@
 import {
-  buildMonthlyReport,
   DIVISIONS,
   getMonthRange,
   getTrendMonths,
   REPORT_LEDGERS,
   type Division,
-  type MonthlyReport,
   type MonthlyReportInput,
 } from '@toshdaftar/domain';
 
@@ -33,14 +31,14 @@ async function sumAccountTotalsBefore(database: SqlDatabase, month: string): Pro
   return row?.total ?? 0;
 }
 
-/** Builds the report from the stored totals, which include this phone's pending changes. */
-export async function getMonthlyReport(
+/** Reads the stored totals, which include this phone's pending changes. */
+export async function getMonthlyReportInput(
   database: SqlDatabase,
   business: MonthlyReportInput['business'],
   month: string,
-): Promise<MonthlyReport> {
+): Promise<MonthlyReportInput> {
   const accounts = await listMasterRecords(database, 'account');
-  return buildMonthlyReport({
+  return {
     month,
     business,
     monthlyTotals: await listMonthlyTotals(database, {
@@ -54,5 +52,5 @@ export async function getMonthlyReport(
       .map(({ openingBalance = 0, deleted }) => ({ openingBalance, deleted })),
     // Deleted products are included, because a pending sale can refer to one.
     products: await database.getAllAsync(`SELECT id, name FROM master_records WHERE entity = 'product'`, []),
-  });
+  };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { MonthlyReport } from '@toshdaftar/domain';
+import type { ProfitReport } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,7 @@ import { SIZES, SPACING } from '../../theme';
 const MIN_BAR_RATIO = 0.02;
 
 interface ExpenseBarsProps {
-  report: MonthlyReport;
+  report: ProfitReport;
   /** How many of the largest categories to show. All of them by default. */
   maxCount?: number;
 }
@@ -25,7 +25,7 @@ export function ExpenseBars({ report, maxCount }: ExpenseBarsProps): ReactElemen
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatAmount } = useFormatters();
-  const { month, expensesByCategory } = report;
+  const { month, division, expensesByCategory } = report;
   const [largestCategory] = expensesByCategory;
   if (!largestCategory) return null;
 
@@ -37,7 +37,13 @@ export function ExpenseBars({ report, maxCount }: ExpenseBarsProps): ReactElemen
           <Touchable
             key={category}
             onPress={() =>
-              navigate('ReportEntries', { title: label, month, ledger: 'expense', subjectId: category })
+              navigate('ReportEntries', {
+                title: label,
+                month,
+                division,
+                ledger: 'expense',
+                subjectId: category,
+              })
             }
             style={styles.row}
           >

@@ -1,0 +1,45 @@
+import {
+  canExportFinances,
+  getGrantedDivisions,
+  hasRecordGrant,
+  isOwner,
+  MASTER_ENTITIES,
+  type DateRange,
+  type Division,
+  type MemberAccess,
+} from '@toshdaftar/domain';
+
+const DATASETS = [...MASTER_ENTITIES, 'entry', 'report', 'changeLog'] as const;
+export type Dataset = (typeof DATASETS)[number];
+
+/** What to export. A dataset ignores the filters that it does not have. */
+export interface ExportSelection {
+  dataset: Dataset;
+  /** For entries. `null` means every division that the member may export. */
+  division: Division | null;
+  /** For entries and the change log. `null` means all time. */
+  range: DateRange | null;
+  /** For the report. */
+  month: string;
+}
+
+function canExportDataset(member: MemberAccess, dataset: Dataset): boolean {
+  switch (dataset) {
+    case 'entry':
+      return getGrantedDivisions(member, 'export').length > 0;
+    case 'report':
+      return canExportFinances(member);
+    case 'changeLog':
+      return isOwner(member);
+    default:
+      return hasRecordGrant(member, dataset, 'export');
+  }
+}
+
+export function listExportableDatasets(member: MemberAccess): Dataset[] {
+  return DATASETS.filter((dataset) => canExportDataset(member, dataset));
+}
+
+export function hasDateRange(dataset: Dataset): boolean {
+  return dataset === 'entry' || dataset === 'changeLog';
+}

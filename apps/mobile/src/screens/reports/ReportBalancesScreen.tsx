@@ -1,0 +1,27 @@
+import { addDays, getMonthRange } from '@toshdaftar/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/layout/Screen';
+import { useBalancesBefore } from '../../hooks/data/useReportDetails';
+import type { ScreenProps } from '../../navigation/types';
+import { RecordAmountList } from './RecordAmountList';
+import { useFigureSubtitle } from './useReportSubtitle';
+
+/** The accounts behind the opening or closing balance of the report's cash flow. */
+export function ReportBalancesScreen({ navigation, route }: ScreenProps<'ReportBalances'>): ReactElement {
+  const { t } = useTranslation();
+  const { month, figure } = route.params;
+  const { fromDate, toDate } = getMonthRange(month);
+  const subtitle = useFigureSubtitle(month);
+  const query = useBalancesBefore(figure === 'opening' ? fromDate : addDays(toDate, 1));
+  return (
+    <Screen title={t(`reports.cashFlow.${figure}`)} subtitle={subtitle}>
+      <RecordAmountList
+        entity="account"
+        query={query}
+        onOpenRecord={(id) => navigation.navigate('AccountDetail', { id })}
+      />
+    </Screen>
+  );
+}
