@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSheet } from '../../hooks/useSheet';
 import { Chip, ChipGroup } from '../basics/Chip';
 import type { IconName } from '../basics/Icon';
-import { OptionSheet, type PickerOption } from '../pickers/OptionSheet';
+import { OptionSheet, type OptionCreation, type PickerOption } from '../pickers/OptionSheet';
 import { useRecordCreation } from '../pickers/useRecordCreation';
 import { useChoice, type ChoiceFieldProps } from './ChoiceFields';
 import { Field } from './Field';
@@ -39,6 +39,30 @@ function getChipOptions(
   return rankedOptions.filter((option, index) => index < chipCount || option.value === value);
 }
 
+interface ShowAllChipProps {
+  /** The field's label. */
+  label: string;
+  isEmpty: boolean;
+  creation: OptionCreation | undefined;
+  onPress: () => void;
+}
+
+/** The last chip of a field: "All", or the creation of the first option while there is none. */
+export function ShowAllChip({ label, isEmpty, creation, onPress }: ShowAllChipProps): ReactElement {
+  const { t } = useTranslation();
+  if (isEmpty && creation) {
+    return <Chip role="button" icon="add" label={creation.label} onPress={() => creation.onCreate('')} />;
+  }
+  return (
+    <Chip
+      role="button"
+      label={t('common.showAll')}
+      aria-label={t('common.showAllOf', { label })}
+      onPress={onPress}
+    />
+  );
+}
+
 /** One of many options: the recent ones are chips, and "All" opens a searchable sheet. */
 export function RecentChipsField<Values extends FieldValues, Fields>(
   props: OptionFieldProps<Values, Fields> & ChipSelection,
@@ -64,16 +88,7 @@ export function RecentChipsField<Values extends FieldValues, Fields>(
             onPress={() => selectValue(option.value)}
           />
         ))}
-        {options.length === 0 && creation ? (
-          <Chip role="button" icon="add" label={creation.label} onPress={() => creation.onCreate('')} />
-        ) : (
-          <Chip
-            role="button"
-            label={t('common.showAll')}
-            aria-label={t('common.showAllOf', { label })}
-            onPress={openSheet}
-          />
-        )}
+        <ShowAllChip label={label} isEmpty={options.length === 0} creation={creation} onPress={openSheet} />
       </ChipGroup>
       <OptionSheet
         {...sheetProps}
