@@ -24,8 +24,8 @@ export async function runInTransaction<Result>(
   task: () => Promise<Result>,
   finalStatement: 'COMMIT' | 'ROLLBACK' = 'COMMIT',
 ): Promise<Result> {
-  await database.execAsync('BEGIN');
   try {
+    await database.execAsync('BEGIN');
     const result = await task();
     await database.execAsync(finalStatement);
     return result;

@@ -38,21 +38,24 @@ export function createFakeReplicaStorage() {
       throwIfFaulty('openDatabase');
       const { Database } = await loadSqlJs();
       file ??= new Database();
-      // export() closes and reopens the file, which drops the open transaction of an app that was killed.
-      file.export();
 
       let isOpen = true;
+      let isInTransaction = false;
       function getFile(source) {
         if (!isOpen) throw new Error(`the connection is closed: ${source}`);
         throwIfFaulty(source);
         return file;
       }
       return {
-        execAsync: async (source) => void getFile(source).exec(source),
+        async execAsync(source) {
+          getFile(source).exec(source);
+          if (/^(BEGIN|COMMIT|ROLLBACK)$/.test(source)) isInTransaction = source === 'BEGIN';
+        },
         runAsync: async (source, parameters) => void getFile(source).run(source, parameters),
         getAllAsync: async (source, parameters) => selectRows(getFile(source), source, parameters),
         async closeAsync() {
           isOpen = false;
+          if (isInTransaction) file.exec('ROLLBACK');
         },
       };
     },
