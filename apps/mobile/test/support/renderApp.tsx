@@ -32,7 +32,8 @@ function getControl(name) {
 /** Waits for the control whose label, or one whole line of whose text, is `name`, and presses it. */
 export async function tap(name) {
   const control = await waitFor(() => getControl(name));
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited: it may be waiting for a dialog that a later step answers.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function findInput(label) {
