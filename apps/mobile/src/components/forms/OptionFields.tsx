@@ -68,7 +68,6 @@ export function RecentChipsField<Values extends FieldValues, Fields>(
   props: OptionFieldProps<Values, Fields> & ChipSelection,
 ): ReactElement {
   const { name, label, hint, options, entity } = props;
-  const { t } = useTranslation();
   const { value, error, selectValue } = useChoice(props);
   const { openSheet, sheetProps } = useSheet();
   const creation = useRecordCreation(
