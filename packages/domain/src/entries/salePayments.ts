@@ -2,7 +2,7 @@ import { object } from 'yup';
 
 import type { EntryFields } from '../model/entry';
 import { positiveMoneySchema } from '../validation/numberSchemas';
-import { castFields } from '../validation/parseFields';
+import { castFields, parseFields } from '../validation/parseFields';
 import { idSchema } from '../validation/textSchemas';
 import { parseEntryFields } from './entrySchema';
 import type { EntryClassification } from './kindIssues';
@@ -29,8 +29,9 @@ export function parseSaleFields(
   today: string,
 ): SaleFields {
   if (values.paymentMode === 'paid') {
-    const { issues } = castFields(accountSchema, values);
-    return { sale: parseEntryFields(values, today, issues), partPayment: null };
+    // Checked first, because a sale without `accountId` would be judged as a credit sale.
+    parseFields(accountSchema, values);
+    return { sale: parseEntryFields(values, today), partPayment: null };
   }
   const creditValues = { ...values, accountId: null };
   if (values.paymentMode === 'credit') {

@@ -1,3 +1,4 @@
+import type { Product } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,14 @@ import {
   type WorkFormProps,
 } from './workForm';
 
+const SHORT_NAME_LENGTH = 10;
+
+/** Returns how many chips usually share one line with "All". */
+function getChipCount(products: readonly Product[]): number {
+  const longNameCount = products.filter(({ name }) => name.length > SHORT_NAME_LENGTH).length;
+  return longNameCount > 1 ? 2 : 3;
+}
+
 /** Chooses the entry's product, and with it the unit and the conversion factors. */
 export function ProductField({ form, data }: WorkFormProps): ReactElement {
   const { control } = form;
@@ -26,10 +35,8 @@ export function ProductField({ form, data }: WorkFormProps): ReactElement {
 
   const applyProduct = (selectedId: string | null): void => {
     const product = products.find(({ id }) => id === selectedId);
+    if (!product) setFormValue(form, 'qty', '');
     setProductValues(form, getProductValues(product, data.entry));
-    if (product) return;
-    setFormValue(form, 'qty', '');
-    void form.trigger(['productId', 'qty']);
   };
 
   return (
@@ -40,6 +47,7 @@ export function ProductField({ form, data }: WorkFormProps): ReactElement {
       label={t('terms.entities.product')}
       options={[...noneOptions, ...products.map(buildProductOption)]}
       recentValues={[null, ...recentIds]}
+      chipCount={getChipCount(products)}
       onSelect={applyProduct}
     />
   );

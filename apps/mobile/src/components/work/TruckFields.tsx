@@ -53,6 +53,7 @@ export function TruckFields(props: TruckFieldsProps): ReactElement {
           control={control}
           name="vehiclePlate"
           label={t('terms.fields.truck')}
+          placeholder={t('sales.platePlaceholder')}
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="done"

@@ -72,13 +72,15 @@ export function getProductValues(product: Product | undefined, editedEntry: Entr
   };
 }
 
-/** Also discards typed tonnes, which were those of the previous product or unit. */
+/** Also discards the typed tonnes and the errors that belonged to the previous product or unit. */
 export function setProductValues(form: WorkForm, values: ProductValues): void {
   setFormValue(form, 'productId', values.productId);
   setFormValue(form, 'unit', values.unit);
   setFormValue(form, 'bagKg', values.bagKg);
   setFormValue(form, 'density', values.density);
   discardTypedTonnes(form);
+  const invalidNames = (['qty', 'price'] as const).filter((name) => form.getFieldState(name).invalid);
+  if (invalidNames.length > 0) void form.trigger(invalidNames);
 }
 
 export function discardTypedTonnes(form: WorkForm): void {

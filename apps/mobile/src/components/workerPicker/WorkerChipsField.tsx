@@ -9,6 +9,7 @@ import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 import { Chip, ChipGroup } from '../basics/Chip';
 import { Field } from '../forms/Field';
+import { ShowAllChip } from '../forms/OptionFields';
 import { joinDetails } from '../lists/joinDetails';
 import { BottomSheet } from '../overlays/BottomSheet';
 import type { WorkFormProps } from '../work/workForm';
@@ -64,10 +65,10 @@ export function WorkerChipsField(props: WorkFormProps): ReactElement {
             onPress={() => selection.toggleWorker(worker.id)}
           />
         ))}
-        <Chip
-          role="button"
-          label={t('common.showAll')}
-          aria-label={t('common.showAllOf', { label })}
+        <ShowAllChip
+          label={label}
+          isEmpty={workers.length === 0}
+          creation={selection.creation}
           onPress={openSheet}
         />
       </ChipGroup>
