@@ -1,0 +1,216 @@
+import { screen } from '@testing-library/react-native';
+
+import { fill, openNewEntry, setOnline, startSignedIn, tap } from '../support/renderApp';
+import {
+  addNote,
+  createStockedPhone,
+  createWorkPhone,
+  fillGravelSale,
+  waitForInputValue,
+  waitForServerEntries,
+} from '../support/workFlows';
+
+const addForeman = (phone) => phone.api.addStaff({ quarry: { create: true, edit: true } });
+
+async function saveGravelSale(fields) {
+  await openNewEntry('Sale');
+  await fillGravelSale(fields);
+  await tap('Save sale');
+}
+
+describe('a price outside the limits', () => {
+  it.each([
+    ['70000', 'Above the price limit of 60 000 per t'],
+    ['44999', 'Below the price limit of 45 000 per t'],
+  ])('blocks staff at %s with a message that names the limit', async (price, expectedMessage) => {
+    const { phone } = createStockedPhone();
+    await startSignedIn(phone, addForeman(phone));
+
+    await saveGravelSale({ price });
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    await waitForServerEntries(phone, 'sale', []);
+  });
+
+  it('is no longer reported after a change to the unit that it was meant for', async () => {
+    const { phone } = createStockedPhone();
+    await startSignedIn(phone, addForeman(phone));
+    await saveGravelSale({ price: '75000' });
+    await screen.findByText(/^Above the price limit/);
+
+    await tap('Unit, Tonnes');
+    await tap('Cubic metres');
+
+    expect(await screen.findByText('67 500 – 90 000')).toBeOnTheScreen();
+  });
+
+  it('is saved as an override once the owner approves it', async () => {
+    const { phone } = createStockedPhone();
+    await startSignedIn(phone);
+
+    await saveGravelSale({ price: '70000' });
+    await tap('Approve');
+
+    await waitForServerEntries(phone, 'sale', [{ price: 70_000, priceOverride: true }]);
+  });
+
+  it('can be corrected after the owner declines', async () => {
+    const { phone } = createStockedPhone();
+    await startSignedIn(phone);
+    await saveGravelSale({ price: '70000' });
+
+    await tap('Cancel');
+    await fill('Price', '60000');
+    await tap('Save sale');
+
+    await waitForServerEntries(phone, 'sale', [{ price: 60_000, priceOverride: false }]);
+  });
+});
+
+describe('editing a sale', () => {
+  async function openEditForm(phone, member) {
+    await startSignedIn(phone, member);
+    await tap('Nurafshon Beton');
+    await tap('Edit');
+  }
+
+  it.each([
+    ['the owner', (phone) => phone.api.owner],
+    ['staff', addForeman],
+  ])('keeps the override when %s changes only the note', async (_role, getMember) => {
+    const { phone, addSale } = createStockedPhone();
+    addSale({ price: 70_000, priceOverride: true });
+    await openEditForm(phone, getMember(phone));
+
+    await addNote('Gate 2');
+    await tap('Save sale');
+
+    await waitForServerEntries(phone, 'sale', [{ note: 'Gate 2', price: 70_000, priceOverride: true }]);
+  });
+
+  it('drops the override when the price returns within the limits', async () => {
+    const { phone, addSale } = createStockedPhone();
+    addSale({ price: 70_000, priceOverride: true });
+    await openEditForm(phone);
+
+    await fill('Price', '55000');
+    await tap('Save sale');
+
+    await waitForServerEntries(phone, 'sale', [{ price: 55_000, priceOverride: false }]);
+  });
+
+  it("converts a new quantity with the sale's own density", async () => {
+    const { phone, addSale, gravel } = createStockedPhone();
+    addSale({ unit: 'm3', price: 75_000 });
+    phone.api.updateRecord('product', gravel.id, { density: 1.4 });
+    await openEditForm(phone);
+
+    await fill('Quantity', '20');
+    await tap('Save sale');
+
+    await waitForServerEntries(phone, 'sale', [{ qty: 20, unit: 'm3', density: 1.5, tonnes: 30 }]);
+  });
+
+  it('takes the unit and density of another product', async () => {
+    const { phone, addSale, addExtraction, sand } = createStockedPhone();
+    addExtraction({ date: '2026-01-01', productId: sand.id });
+    addSale();
+    await openEditForm(phone);
+
+    await tap('Sand');
+    await tap('Save sale');
+
+    await waitForServerEntries(phone, 'sale', [{ productId: sand.id, unit: 'm3', density: 1.6, tonnes: 16 }]);
+  });
+});
+
+describe('a sale that takes stock below zero', () => {
+  it('stays in the form when the confirmation is declined', async () => {
+    const { phone } = createStockedPhone();
+    await startSignedIn(phone);
+    await saveGravelSale({ qty: '1001' });
+
+    await tap('Cancel');
+
+    await waitForInputValue('Quantity', '1 001');
+    await waitForServerEntries(phone, 'sale', []);
+  });
+
+  it('is confirmed and flagged when it is back-dated before a later shortage', async () => {
+    const { phone, addExtraction, addSale } = createWorkPhone();
+    addExtraction({ date: '2026-03-01', qty: 10 });
+    addSale({ date: '2026-03-10', qty: 8 });
+    addExtraction({ date: '2026-03-20', qty: 20 });
+    await startSignedIn(phone);
+    await openNewEntry('Sale');
+    await fillGravelSale({ qty: '5' });
+    await tap('Date');
+    await tap('Earlier');
+    await tap('5 March');
+
+    await tap('Save sale');
+    await screen.findByText(/the stock of Gravel falls to −3 t/);
+    await tap('Sell anyway');
+
+    await waitForServerEntries(phone, 'sale', [{ qty: 8 }, { date: '2026-03-05', negativeStock: true }]);
+  });
+});
+
+describe('a queued sale above a newly lowered limit', () => {
+  async function saveExpense(amount) {
+    await openNewEntry('Expense');
+    await fill('Amount', amount);
+    await tap('Save');
+  }
+
+  async function queueRejectedSale(getMember) {
+    const { phone, gravel } = createStockedPhone();
+    await startSignedIn(phone, getMember(phone));
+    await setOnline(phone, false);
+    await saveExpense('100');
+    await saveGravelSale({ price: '60000' });
+    await saveExpense('200');
+    await screen.findByText('Offline · 3 entries waiting to be sent');
+    phone.api.updateRecord('product', gravel.id, { maxPrice: 55_000 });
+    await setOnline(phone, true);
+    await screen.findByText('rejected');
+    return phone;
+  }
+
+  it('does not hold up the expenses around it', async () => {
+    const phone = await queueRejectedSale(addForeman);
+
+    await waitForServerEntries(phone, 'expense', [{ amount: 100 }, { amount: 200 }]);
+  });
+
+  it("leaves the month's extracted and sold tonnes at 0", async () => {
+    await queueRejectedSale(addForeman);
+
+    await tap('Quarry');
+
+    expect(await screen.findAllByText('0 t')).toHaveLength(2);
+  });
+
+  it('is sent once Fix has lowered its price', async () => {
+    const phone = await queueRejectedSale(addForeman);
+
+    await tap('rejected');
+    await tap('Fix');
+    await fill('Price', '55000');
+    await tap('Save sale');
+
+    await waitForServerEntries(phone, 'sale', [{ qty: 10, amount: 550_000 }]);
+  });
+
+  it('can be approved unchanged through Fix by the owner', async () => {
+    const phone = await queueRejectedSale(({ api }) => api.owner);
+
+    await tap('rejected');
+    await tap('Fix');
+    await screen.findByText('45 000 – 55 000');
+    await tap('Save sale');
+    await tap('Approve');
+
+    await waitForServerEntries(phone, 'sale', [{ price: 60_000, priceOverride: true }]);
+  });
+});
