@@ -34,7 +34,7 @@ await runCommand(async (environment) => {
     database: createDatabase(config.databaseUrl, logger),
     telegramClient: createFakeTelegramClient(console.log),
   };
-  await seedDemoOnce(dependencies);
+  await seedDemoOnce(dependencies, () => console.log('Creating the demo business…'));
   const port = await startServer(dependencies);
 
   console.log(`Server: http://localhost:${port}`);

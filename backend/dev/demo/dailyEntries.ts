@@ -13,9 +13,8 @@ function getStock({ getTotal }: DemoDay, product: { id: string }): number {
 }
 
 function planExtraction(day: DemoDay, scale: number): DemoEntry {
-  const product = [gravel, sand, stone].reduce((left, right) =>
-    getStock(day, right) < getStock(day, left) ? right : left,
-  );
+  const scarcerProduct = getStock(day, sand) < getStock(day, stone) ? sand : stone;
+  const product = getStock(day, gravel) < 1100 ? gravel : scarcerProduct;
   const trips = scale * day.random.getInteger(4, 7);
   return {
     kind: 'extraction',

@@ -145,7 +145,8 @@ async function seedDemo(dependencies: CoreDependencies): Promise<void> {
 }
 
 /** Runs in one transaction, so an interrupted seed leaves nothing and the next start repeats it. */
-export async function seedDemoOnce(dependencies: CoreDependencies): Promise<void> {
+export async function seedDemoOnce(dependencies: CoreDependencies, onStart?: () => void): Promise<void> {
   if (await findCredentials(dependencies.database, 'login', DEMO_OWNER_LOGIN)) return;
+  onStart?.();
   await runInTransaction(dependencies.database, (database) => seedDemo({ ...dependencies, database }));
 }
