@@ -160,7 +160,9 @@ export function describeLogItem(logItem: LogItem, context: LogTextContext): LogI
   return {
     title: getTitle(item, { ...oldValues, ...newValues }, context),
     authorName: getRecordName(item.uid, context),
-    actionLabel: t(`changeLog.actions.${item.action}`),
+    actionLabel: t(
+      item.entity === 'period' ? `periods.statuses.${item.after.status}` : `changeLog.actions.${item.action}`,
+    ),
     marks: listMarkTypes(item).map((type) => ({ type, label: t(`changeLog.marks.${type}`) })),
     changes: fields.filter(({ isChanged }) => isChanged),
     fields,

@@ -24,6 +24,8 @@ const ACTION_ICONS: Record<LogItem['action'], IconAppearance> = {
   delete: { icon: 'trash-outline', tone: 'negative' },
 };
 
+const PERIOD_ICON: IconAppearance = { icon: 'calendar-outline', tone: 'accentText' };
+
 interface LogItemRowProps {
   item: LogItem;
   /** Without it the heading is not a link. */
@@ -37,16 +39,18 @@ export function LogItemRow({ item, onOpenRecord, onOpenDetails }: LogItemRowProp
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const { title, authorName, actionLabel, marks, changes } = useLogItemDescription(item);
-  const isUpdate = item.action === 'update';
+  // The first change to a period is logged as a create, but the user sees a change of status.
+  const isPeriod = item.entity === 'period';
+  const isEdit = item.action === 'update' || isPeriod;
   // The title already has the name.
-  const shownChanges = isUpdate
+  const shownChanges = isEdit
     ? changes
     : changes.filter(({ field }) => field !== 'name').slice(0, SUMMARY_FIELD_COUNT);
 
   return (
     <>
       <ListRow
-        {...ACTION_ICONS[item.action]}
+        {...(isPeriod ? PERIOD_ICON : ACTION_ICONS[item.action])}
         title={title}
         subtitle={joinDetails([formatTime(item.at), actionLabel, authorName])}
         lineCount={2}
@@ -60,7 +64,7 @@ export function LogItemRow({ item, onOpenRecord, onOpenDetails }: LogItemRowProp
         <View style={styles.lines}>
           <LogMarks marks={marks} />
           {shownChanges.map((change) => (
-            <ChangeLine key={change.field} change={change} hasOldValue={isUpdate} />
+            <ChangeLine key={change.field} change={change} isEdit={isEdit} />
           ))}
           {changes.length === 0 && <AppText variant="secondary">{t('changeLog.noChanges')}</AppText>}
           {item.hasConflict && (

@@ -13,15 +13,28 @@ import { BottomSheet, type SheetProps } from '../../components/overlays/BottomSh
 import { Notice } from '../../components/states/Notice';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme';
-import { EMPTY_VALUE } from './ChangeLine';
 import { LogMarks } from './LogMarks';
 import { useLogItemDescription } from './useLogItemDescription';
 
-function VersionRow({ field }: { field: FieldChange }): ReactElement {
-  const { label, oldValue, newValue, isChanged } = field;
+const EMPTY_VALUE = '—';
+
+interface VersionRowProps {
+  field: FieldChange;
+  oldHeading: string;
+  newHeading: string;
+}
+
+function VersionRow({ field, oldHeading, newHeading }: VersionRowProps): ReactElement {
+  const { label, isChanged } = field;
+  const oldText = field.oldValue ?? EMPTY_VALUE;
+  const newText = field.newValue ?? EMPTY_VALUE;
   const variant = isChanged ? 'control' : 'secondary';
   return (
-    <View accessible style={styles.row}>
+    <View
+      accessible
+      aria-label={`${label}. ${oldHeading}: ${oldText}. ${newHeading}: ${newText}`}
+      style={styles.row}
+    >
       <View style={styles.label}>
         {isChanged && <Icon name="create-outline" tone="accentText" size={14} />}
         <AppText variant="secondary" tone={isChanged ? 'accentText' : 'textSecondary'}>
@@ -30,10 +43,10 @@ function VersionRow({ field }: { field: FieldChange }): ReactElement {
       </View>
       <Columns>
         <AppText variant={variant} tone="textPrimary">
-          {oldValue ?? EMPTY_VALUE}
+          {oldText}
         </AppText>
         <AppText variant={variant} tone="textPrimary">
-          {newValue ?? EMPTY_VALUE}
+          {newText}
         </AppText>
       </Columns>
     </View>
@@ -49,19 +62,19 @@ function VersionTable({
   hasConflict: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const oldHeading = t(hasConflict ? 'changeLog.replacedVersion' : 'changeLog.before');
+  const newHeading = t(hasConflict ? 'changeLog.keptVersion' : 'changeLog.after');
   const orderedFields = [...fields].sort((left, right) => Number(right.isChanged) - Number(left.isChanged));
   return (
     <RowGroup>
       <View style={styles.row}>
         <Columns>
-          <AppText variant="label">
-            {t(hasConflict ? 'changeLog.replacedVersion' : 'changeLog.before')}
-          </AppText>
-          <AppText variant="label">{t(hasConflict ? 'changeLog.keptVersion' : 'changeLog.after')}</AppText>
+          <AppText variant="label">{oldHeading}</AppText>
+          <AppText variant="label">{newHeading}</AppText>
         </Columns>
       </View>
       {orderedFields.map((field) => (
-        <VersionRow key={field.field} field={field} />
+        <VersionRow key={field.field} field={field} oldHeading={oldHeading} newHeading={newHeading} />
       ))}
     </RowGroup>
   );

@@ -92,7 +92,7 @@ function PriceLimitRow({ problem, approveButton }: ProblemRowProps): ReactElemen
             </AppText>
           ) : null}
         </View>
-        {approveButton}
+        <View style={styles.approveButton}>{approveButton}</View>
       </View>
     </>
   );
@@ -154,6 +154,7 @@ export function ProblemRow(props: ProblemRowProps): ReactElement {
 const TEXT_INDENT = 64;
 
 const styles = StyleSheet.create({
+  approveButton: { minWidth: 96 },
   approval: {
     flexDirection: 'row',
     flexWrap: 'wrap',

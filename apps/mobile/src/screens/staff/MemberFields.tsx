@@ -34,7 +34,7 @@ export function MemberDivisionField<Values extends FieldValues, Fields>(
     (division) => business.divisions.includes(division) || division === selectedDivision,
   );
   const options = [
-    { value: null, label: t('terms.noDivision') },
+    { value: null, label: t('staff.noDivision') },
     ...divisions.map((value) => ({ value, label: t(`terms.divisions.${value}`) })),
   ];
   return <SelectField {...props} label={t('terms.fields.division')} options={options} />;

@@ -8,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/data/useSession';
+import { useLastSyncedAt } from '../../hooks/data/useSyncStatus';
 import { useFormatters } from '../../hooks/useFormatters';
 
 interface MemberTexts {
@@ -21,7 +22,8 @@ interface MemberTexts {
 
 export function useMemberTexts(): MemberTexts {
   const { t } = useTranslation();
-  const { timeZone } = useSession().business;
+  const { member: viewer, business } = useSession();
+  const ownLastSyncedAt = useLastSyncedAt();
   const { formatRelativeDate, formatTime } = useFormatters();
 
   const describeAccess = (member: Member): string => {
@@ -34,9 +36,11 @@ export function useMemberTexts(): MemberTexts {
     return divisionNames.join(', ') || t('staff.noAccess');
   };
 
-  const formatLastSync = ({ lastSyncedAt }: Member): string => {
+  const formatLastSync = (member: Member): string => {
+    // A phone reports its sync only afterwards, so the server's time for the viewer is one sync behind.
+    const lastSyncedAt = member.uid === viewer.uid ? ownLastSyncedAt : member.lastSyncedAt;
     if (lastSyncedAt === null) return t('staff.never');
-    return `${formatRelativeDate(getDateInTimeZone(new Date(lastSyncedAt), timeZone))}, ${formatTime(lastSyncedAt)}`;
+    return `${formatRelativeDate(getDateInTimeZone(new Date(lastSyncedAt), business.timeZone))}, ${formatTime(lastSyncedAt)}`;
   };
 
   const describeLastSync = (member: Member): string =>
