@@ -18,26 +18,23 @@ import { ClosedPeriodNotice } from './ClosedPeriodNotice';
 import type { EntryFormData, EntryFormValues } from './EntryFormLoader';
 import { buildEntryWrite, type ParsedEntry } from './useEntryForm';
 
-interface EntryFormScreenProps<Values extends EntryFormValues, Fields> extends Omit<
+interface EntryFormFrameProps<Values extends EntryFormValues, Fields> extends Omit<
   FormScreenProps<Values, Fields>,
-  'onSubmit' | 'actions'
+  'actions'
 > {
   data: EntryFormData;
-  /** Defaults to saving the one entry. */
-  onSubmit?: SubmitFields<Fields>;
   onDivisionSelect?: (division: Division) => void;
 }
 
 /** A `FormScreen` with what every entry has: the date in the header, the division chips and the note. */
-export function EntryFormScreen<Values extends EntryFormValues, Fields extends ParsedEntry>(
-  props: EntryFormScreenProps<Values, Fields>,
+export function EntryFormFrame<Values extends EntryFormValues, Fields>(
+  props: EntryFormFrameProps<Values, Fields>,
 ): ReactElement {
-  const { data, onSubmit, onDivisionSelect, children, ...screenProps } = props;
+  const { data, onDivisionSelect, children, ...screenProps } = props;
   const { t } = useTranslation();
   const { member, business } = useSession();
   const { formatDayMonth } = useFormatters();
   const today = useToday();
-  const saveWrites = useSaveWrites();
   const closedPeriodIds = useClosedPeriodIds();
   // `Control` is invariant in its values, although this component reads only the common ones.
   const control = props.form.control as unknown as Control<EntryFormValues>;
@@ -49,17 +46,12 @@ export function EntryFormScreen<Values extends EntryFormValues, Fields extends P
   }));
   const subtitleParts = { division: t(`terms.divisions.${division}`), date: formatDayMonth(date) };
 
-  const saveEntry = async (fields: Fields): Promise<void> => {
-    await saveWrites([buildEntryWrite(data, fields)]);
-  };
-
   return (
     <FormScreen
       subtitle={
         date === today ? t('entries.subtitleToday', subtitleParts) : joinDetails(Object.values(subtitleParts))
       }
       actions={<DateHeaderButton control={control} name="date" label={t('terms.fields.date')} />}
-      onSubmit={onSubmit ?? saveEntry}
       {...screenProps}
     >
       {isDateClosed(closedPeriodIds, division, date) && (
@@ -78,4 +70,25 @@ export function EntryFormScreen<Values extends EntryFormValues, Fields extends P
       <NoteField control={control} name="note" />
     </FormScreen>
   );
+}
+
+interface EntryFormScreenProps<Values extends EntryFormValues, Fields> extends Omit<
+  EntryFormFrameProps<Values, Fields>,
+  'onSubmit'
+> {
+  /** Defaults to saving the one entry. */
+  onSubmit?: SubmitFields<Fields>;
+}
+
+/** An `EntryFormFrame` for a form whose parsed values are the entry itself. */
+export function EntryFormScreen<Values extends EntryFormValues, Fields extends ParsedEntry>(
+  props: EntryFormScreenProps<Values, Fields>,
+): ReactElement {
+  const saveWrites = useSaveWrites();
+
+  const saveEntry = async (fields: Fields): Promise<void> => {
+    await saveWrites([buildEntryWrite(props.data, fields)]);
+  };
+
+  return <EntryFormFrame {...props} onSubmit={props.onSubmit ?? saveEntry} />;
 }
