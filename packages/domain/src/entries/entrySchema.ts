@@ -35,7 +35,9 @@ const classificationSchema = kindFieldSchema.concat(divisionFieldSchema);
 const referenceSchema = idSchema.nullable().default(null);
 
 /** Bags are judged as typed, so that `2,000` is refused instead of being read as 2 bags. */
-function createQtySchema(quantitySchema: MixedSchema<number | undefined>): MixedSchema<number | undefined> {
+export function createQtySchema(
+  quantitySchema: MixedSchema<number | undefined>,
+): MixedSchema<number | undefined> {
   return quantitySchema.when('unit', { is: 'bag', then: (schema) => schema.test(integerRule) });
 }
 

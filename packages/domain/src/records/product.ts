@@ -2,11 +2,17 @@ import { object, type ObjectSchema } from 'yup';
 
 import { assertOwner, assertRecordGrant } from '../access/permissions';
 import { applyChanges } from '../collections';
+import { createQtySchema } from '../entries/entrySchema';
 import { RuleError } from '../errors';
 import type { Division } from '../model/business';
 import { UNITS, type Product, type ProductFields } from '../model/masterRecords';
 import type { ProductChanges, ProductInput, WriteContext } from '../model/writes';
-import { bagKgSchema, densitySchema, positiveMoneySchema } from '../validation/numberSchemas';
+import {
+  bagKgSchema,
+  densitySchema,
+  nonNegativeQuantitySchema,
+  positiveMoneySchema,
+} from '../validation/numberSchemas';
 import { createRule, parseFields } from '../validation/parseFields';
 import { booleanSchema } from '../validation/primitiveSchemas';
 import { createEnumSchema, divisionListSchema, nameSchema } from '../validation/textSchemas';
@@ -41,6 +47,17 @@ const productSchema: ObjectSchema<ProductFields> = object({
 
 export function parseProductFields(values: object): ProductFields {
   return parseFields(productSchema, values);
+}
+
+const productFormSchema = productSchema.shape({
+  openingStock: createQtySchema(nonNegativeQuantitySchema).nullable().default(null),
+});
+
+/** `openingStock` is in the product's unit. It is saved as an adjustment, not on the product. */
+export type ProductFormFields = ProductFields & { openingStock: number | null };
+
+export function parseProductFormFields(values: object): ProductFormFields {
+  return parseFields(productFormSchema, values);
 }
 
 export function isProductInDivision(product: Pick<Product, 'divisionIds'>, division: Division): boolean {
