@@ -1,5 +1,5 @@
 /** Raise this when the tables, the stored JSON or the posting rules change. The replica is then rebuilt. */
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 // `record` is the JSON that screens show: the server's record with the queued changes applied.
 // `sync_state` and `server_record` are NULL unless the record has a queued change.
@@ -41,6 +41,9 @@ export const SCHEMA_SQL = `
   CREATE INDEX entries_by_date ON entries (date, created_order) WHERE deleted = 0;
   CREATE INDEX entries_by_division ON entries (division, date, created_order) WHERE deleted = 0;
   CREATE INDEX entries_by_kind ON entries (kind, division, date, created_order) WHERE deleted = 0;
+  -- Search scans this narrow index, and reads only the matching rows of the table.
+  CREATE INDEX entries_with_search_text ON entries (date, created_order, entry_key, search_text)
+    WHERE deleted = 0 AND search_text <> '';
   CREATE INDEX entries_with_changes ON entries (id) WHERE sync_state IS NOT NULL;
 
   CREATE TABLE postings (${POSTING_COLUMNS}) WITHOUT ROWID;

@@ -1,4 +1,5 @@
 import { AdjustmentFormScreen } from '../../screens/products/AdjustmentFormScreen';
+import { PriceLimitsFormScreen } from '../../screens/products/PriceLimitsFormScreen';
 import { ProductDetailScreen } from '../../screens/products/ProductDetailScreen';
 import { ProductFormScreen } from '../../screens/products/ProductFormScreen';
 import { ProductListScreen } from '../../screens/products/ProductListScreen';
@@ -9,6 +10,7 @@ export type ProductParamList = {
   ProductList: undefined;
   ProductDetail: DetailParams;
   ProductForm: RecordFormParams | undefined;
+  PriceLimitsForm: DetailParams;
   AdjustmentForm: (EntryFormParams & { productId?: string }) | undefined;
 };
 
@@ -17,6 +19,7 @@ export const productScreens = (
     <RootStack.Screen name="ProductList" component={ProductListScreen} />
     <RootStack.Screen name="ProductDetail" component={ProductDetailScreen} />
     <RootStack.Screen name="ProductForm" component={ProductFormScreen} />
+    <RootStack.Screen name="PriceLimitsForm" component={PriceLimitsFormScreen} />
     <RootStack.Screen name="AdjustmentForm" component={AdjustmentFormScreen} />
   </RootStack.Group>
 );

@@ -1,24 +1,40 @@
+import { countDaysBetween, type DebtAge } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '../../components/lists/joinDetails';
 import { RecordRow } from '../../components/records/RecordRow';
 import type { CustomerWithDebt } from '../../hooks/data/useCustomers';
+import { useToday } from '../../hooks/data/useToday';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 
-export function CustomerRow({ customer }: { customer: CustomerWithDebt }): ReactElement {
+interface CustomerRowProps {
+  customer: CustomerWithDebt;
+  /** Shown in place of the phone number. */
+  debtAge?: DebtAge | null;
+}
+
+export function CustomerRow({ customer, debtAge }: CustomerRowProps): ReactElement {
   const { id, name, phoneNumber, active, debt } = customer;
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const { openDetail } = useOpenRecord();
+  const today = useToday();
+
+  const describeAge = ({ oldestUnpaidDate }: DebtAge): string => {
+    if (oldestUnpaidDate === null) return t('customers.unpaidSinceOpening');
+    if (oldestUnpaidDate >= today) return t('customers.unpaidSinceToday');
+    return t('customers.unpaidDays', { count: countDaysBetween(oldestUnpaidDate, today) });
+  };
+
   return (
     <RecordRow
       record={customer}
       icon="person-outline"
       tone={active ? 'info' : 'textSecondary'}
       title={name}
-      subtitle={joinDetails([!active && t('records.inactive'), phoneNumber])}
+      subtitle={joinDetails([!active && t('records.inactive'), debtAge ? describeAge(debtAge) : phoneNumber])}
       value={formatAmount(Math.abs(debt))}
       valueTone={debt < 0 ? 'positive' : undefined}
       caption={debt < 0 ? t('terms.advance') : undefined}

@@ -1,0 +1,79 @@
+import { findLastPayment, getDebtAges } from '../../src/database/queries/customerDebts';
+import { createFakeApi } from '../fakes/api/fakeApi';
+import { startSignedInPhone } from '../fakes/testPhone';
+
+// The fake clock stands at 15 April 2026.
+function arrangeCustomer(fields) {
+  const api = createFakeApi();
+  const { id: customerId } = api.addRecord('customer', fields);
+  const { id: productId } = api.addRecord('product');
+  const { id: accountId } = api.addRecord('account');
+  const addEntry = (entry) => api.addRecord('entry', { customerId, ...entry });
+  return {
+    api,
+    accountId,
+    addSale: (date, price, entry) =>
+      addEntry({ kind: 'sale', division: 'crusher', date, productId, qty: 1, price, ...entry }),
+    addPayment: (date, amount, kind = 'payment_in') =>
+      addEntry({ kind, division: 'enterprise', date, accountId, amount }),
+    readDebtAge: async () =>
+      (await (await startSignedInPhone(api)).read(getDebtAges, '2026-04-15'))[customerId],
+    readLastPayment: async () => (await startSignedInPhone(api)).read(findLastPayment, customerId),
+  };
+}
+
+describe('getDebtAges', () => {
+  it('settles the opening debt and then the oldest sales', async () => {
+    const { addSale, addPayment, readDebtAge } = arrangeCustomer({ openingDebt: 1000 });
+    addSale('2026-01-05', 300);
+    addSale('2026-01-10', 500);
+    addSale('2026-03-01', 250);
+    addSale('2026-03-01', 150);
+    addSale('2026-04-10', 200.5);
+    addPayment('2026-04-12', 1400);
+
+    expect(await readDebtAge()).toEqual({
+      amounts: { upTo30Days: 200.5, upTo60Days: 400, over60Days: 400 },
+      oldestUnpaidDate: '2026-01-10',
+    });
+  });
+
+  it('ages an opening debt that has no entries', async () => {
+    const { readDebtAge } = arrangeCustomer({ openingDebt: 1000 });
+
+    expect(await readDebtAge()).toMatchObject({ amounts: { over60Days: 1000 }, oldestUnpaidDate: null });
+  });
+
+  it('does not let a paid sale make an old debt look new', async () => {
+    const { accountId, addSale, readDebtAge } = arrangeCustomer();
+    addSale('2026-01-10', 500);
+    addSale('2026-04-10', 900, { accountId });
+
+    expect((await readDebtAge()).amounts).toEqual({ upTo30Days: 0, upTo60Days: 0, over60Days: 500 });
+  });
+
+  it('ignores the sales of other customers', async () => {
+    const { api, addSale, readDebtAge } = arrangeCustomer();
+    addSale('2026-01-10', 500);
+    addSale('2026-04-10', 900, { customerId: api.addRecord('customer').id });
+
+    expect((await readDebtAge()).oldestUnpaidDate).toBe('2026-01-10');
+  });
+});
+
+describe('findLastPayment', () => {
+  it('returns the payment with the latest date, not the one entered last', async () => {
+    const { addPayment, readLastPayment } = arrangeCustomer();
+    addPayment('2026-04-09', 800);
+    addPayment('2026-03-01', 300);
+
+    expect(await readLastPayment()).toEqual({ date: '2026-04-09', amount: 800 });
+  });
+
+  it('does not take a refund for a payment', async () => {
+    const { addPayment, readLastPayment } = arrangeCustomer();
+    addPayment('2026-04-09', 800, 'refund');
+
+    expect(await readLastPayment()).toBeNull();
+  });
+});
