@@ -3,7 +3,7 @@ import { getGrantedDivisions, RuleError, type MemberAccess } from '@toshdaftar/d
 import type { CsvFile } from '../platform/services';
 import { readChangeLogTable } from './changeLogTable';
 import type { CsvTable, ExportContext } from './csvTable';
-import { hasDateRange, listExportableDatasets, type ExportSelection } from './datasets';
+import { buildFileName, listExportableDatasets, type ExportSelection } from './datasets';
 import { BYTE_ORDER_MARK, encodeCsvRows, type CsvFormat } from './encodeCsv';
 import { readEntryTable } from './entryTable';
 import { MASTER_TABLE_READERS } from './masterRecordTables';
@@ -43,18 +43,6 @@ function readTable(
   }
 }
 
-/** `Entries_Quarry_2026-03-01_2026-03-31.csv` */
-function buildFileName(
-  { dataset, division, range, month }: ExportSelection,
-  { t, today }: ExportOptions,
-): string {
-  const parts: string[] = [t(`exportData.datasets.${dataset}.title`)];
-  if (dataset === 'entry' && division) parts.push(t(`terms.divisions.${division}`));
-  if (hasDateRange(dataset) && range) parts.push(range.fromDate, range.toDate);
-  else parts.push(dataset === 'report' ? month : today);
-  return `${parts.join('_').replaceAll(' ', '-').replaceAll('ʻ', '')}.csv`;
-}
-
 async function* encodeTable(
   table: CsvTable,
   { format, signal, onProgress }: ExportOptions,
@@ -80,5 +68,8 @@ export async function openCsvFile(
   }
   const table = await readTable(selection, options);
   if (table.rowCount === 0) return null;
-  return { fileName: buildFileName(selection, options), chunks: encodeTable(table, options) };
+  return {
+    fileName: buildFileName(selection, options.today, options.t),
+    chunks: encodeTable(table, options),
+  };
 }

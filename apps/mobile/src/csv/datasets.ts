@@ -8,6 +8,7 @@ import {
   type Division,
   type MemberAccess,
 } from '@toshdaftar/domain';
+import type { TFunction } from 'i18next';
 
 const DATASETS = [...MASTER_ENTITIES, 'entry', 'report', 'changeLog'] as const;
 export type Dataset = (typeof DATASETS)[number];
@@ -42,4 +43,14 @@ export function listExportableDatasets(member: MemberAccess): Dataset[] {
 
 export function hasDateRange(dataset: Dataset): boolean {
   return dataset === 'entry' || dataset === 'changeLog';
+}
+
+/** `Entries_Quarry_2026-03-01_2026-03-31.csv` */
+export function buildFileName(selection: ExportSelection, today: string, t: TFunction): string {
+  const { dataset, division, range, month } = selection;
+  const parts: string[] = [t(`exportData.datasets.${dataset}.title`)];
+  if (dataset === 'entry' && division) parts.push(t(`terms.divisions.${division}`));
+  if (hasDateRange(dataset) && range) parts.push(range.fromDate, range.toDate);
+  else parts.push(dataset === 'report' ? month : today);
+  return `${parts.join('_').replaceAll(' ', '-').replaceAll('ʻ', '')}.csv`;
 }

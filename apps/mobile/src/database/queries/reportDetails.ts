@@ -3,6 +3,7 @@ import {
   calculateBalance,
   fromLedgerValue,
   sumIntegers,
+  type AccountType,
   type Division,
   type Ledger,
 } from '@toshdaftar/domain';
@@ -24,6 +25,8 @@ export interface FigureFilter {
 export interface RecordAmount {
   id: string;
   amount: number;
+  /** Absent for a worker. */
+  accountType?: AccountType;
 }
 
 /** Returns ledger integers, largest first. */
@@ -61,12 +64,15 @@ export async function listEarnedWages(
 /** Returns the balances at the start of `date`, by account name. Empty deactivated accounts are left out. */
 export async function listBalancesBefore(database: SqlDatabase, date: string): Promise<RecordAmount[]> {
   const balances: RecordAmount[] = [];
-  for (const { id, active, isCounted, openingBalance = 0 } of await listMasterRecords(database, 'account')) {
+  for (const { id, type, active, isCounted, openingBalance = 0 } of await listMasterRecords(
+    database,
+    'account',
+  )) {
     const amount = calculateBalance(
       openingBalance,
       await getLedgerTotalBefore(database, 'account', id, date),
     );
-    if (isCounted && (active || amount !== 0)) balances.push({ id, amount });
+    if (isCounted && (active || amount !== 0)) balances.push({ id, amount, accountType: type });
   }
   return balances;
 }

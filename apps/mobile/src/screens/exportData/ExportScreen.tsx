@@ -19,6 +19,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { ChipChoice } from './ChipChoice';
 import { DatasetFilters } from './DatasetFilters';
 import { ExportFooter } from './ExportFooter';
+import { FilePreview } from './FilePreview';
 import { getMonthToDateRange } from './PeriodFilter';
 
 /** Every export grant allows it. */
@@ -55,7 +56,6 @@ function ExportForm({ datasets, initialSelection }: ExportFormProps): ReactEleme
         <Stack gap="lg">
           <ChipChoice
             label={t('exportData.dataset')}
-            hint={t(`exportData.datasets.${selection.dataset}.contents`)}
             options={datasets.map((value) => ({ value, label: t(`exportData.datasets.${value}.title`) }))}
             value={selection.dataset}
             onChange={(dataset) => changeSelection({ dataset })}
@@ -69,6 +69,7 @@ function ExportForm({ datasets, initialSelection }: ExportFormProps): ReactEleme
               onChange={setFormat}
             />
           </Field>
+          <FilePreview selection={selection} />
           {rejectedCount > 0 && !isChangeLog && (
             <Notice tone="warning" message={t('exportData.rejectedNotice')} />
           )}

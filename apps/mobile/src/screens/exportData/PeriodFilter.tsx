@@ -1,39 +1,10 @@
-import { addMonths, getMonth, getMonthRange, moveRangeEnd, type DateRange } from '@toshdaftar/domain';
+import { addMonths, getMonth, getMonthRange, type DateRange } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '../../components/forms/Field';
-import { SelectBox } from '../../components/forms/InputBox';
-import { Columns } from '../../components/layout/Columns';
-import { DateSheet } from '../../components/pickers/DateSheet';
+import { DateRangePicker } from '../../components/pickers/DateRangePicker';
 import { useToday } from '../../hooks/data/useToday';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useSheet } from '../../hooks/useSheet';
 import { ChipChoice } from './ChipChoice';
-
-interface RangeEndProps {
-  range: DateRange;
-  end: keyof DateRange;
-  onChange: (range: DateRange) => void;
-}
-
-function RangeEnd({ range, end, onChange }: RangeEndProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { openSheet, sheetProps } = useSheet();
-  const label = t(`exportData.period.${end}`);
-  return (
-    <Field name={end} label={label}>
-      <SelectBox label={label} value={formatDate(range[end])} onPress={openSheet} />
-      <DateSheet
-        {...sheetProps}
-        title={label}
-        value={range[end]}
-        onChange={(date) => onChange(moveRangeEnd(range, end, date))}
-      />
-    </Field>
-  );
-}
 
 export function getMonthToDateRange(today: string): DateRange {
   return { ...getMonthRange(getMonth(today)), toDate: today };
@@ -65,12 +36,7 @@ export function PeriodFilter({ range, onChange }: PeriodFilterProps): ReactEleme
         value={selectedPreset?.value}
         onChange={onChange}
       />
-      {range && (
-        <Columns>
-          <RangeEnd range={range} end="fromDate" onChange={onChange} />
-          <RangeEnd range={range} end="toDate" onChange={onChange} />
-        </Columns>
-      )}
+      {range && <DateRangePicker range={range} onChange={onChange} />}
     </>
   );
 }

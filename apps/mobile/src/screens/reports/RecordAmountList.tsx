@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SummaryCard } from '../../components/layout/SummaryCard';
 import { ListRow } from '../../components/lists/ListRow';
 import { SectionedList } from '../../components/lists/SectionedList';
-import { ENTITY_ICONS } from '../../components/records/appearance';
+import { ACCOUNT_TYPE_ICONS, ENTITY_ICONS } from '../../components/records/appearance';
 import { QueryContent, type QueryState } from '../../components/states/QueryContent';
 import { useRecordNames } from '../../hooks/data/useRecordNames';
 import type { RecordAmount } from '../../hooks/data/useReportDetails';
@@ -39,9 +39,9 @@ export function RecordAmountList({ entity, query, onOpenRecord }: RecordAmountLi
       getKey={({ id }) => id}
       header={totalCard}
       placeholder={<QueryContent query={query}>{() => <EmptyFigure />}</QueryContent>}
-      renderRow={({ id, amount }) => (
+      renderRow={({ id, amount, accountType }) => (
         <ListRow
-          {...ENTITY_ICONS[entity]}
+          {...(accountType ? ACCOUNT_TYPE_ICONS[accountType] : ENTITY_ICONS[entity])}
           title={names[id] ?? ''}
           lineCount={2}
           value={formatAmount(amount)}

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { OTHER_INCOME_SUBJECT, type MonthlyReport, type ProfitReport } from '@toshdaftar/domain';
+import {
+  OTHER_INCOME_SUBJECT,
+  type Division,
+  type MonthlyReport,
+  type ProfitReport,
+  type ReportFigures,
+} from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +19,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { Tone } from '../../theme';
 import { ExpenseBars } from './ExpenseBars';
 
+type Production = Pick<ReportFigures, 'productionTonnes' | 'productionBags'>;
+
 function getSignTone(amount: number): Tone | undefined {
   if (amount === 0) return undefined;
   return amount > 0 ? 'positive' : 'negative';
@@ -22,19 +30,25 @@ export function DivisionsSection({ report }: { report: MonthlyReport }): ReactEl
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatAmount, formatSignedAmount, formatQuantity } = useFormatters();
+
+  const describeOutput = (division: Division, { productionTonnes, productionBags }: Production): string => {
+    if (division === 'enterprise') return t('reports.overheads');
+    if (productionTonnes === 0) return '';
+    const quantity = formatQuantity(productionTonnes, 't');
+    if (division === 'quarry') return t('reports.extracted', { quantity });
+    return joinDetails([quantity, productionBags > 0 && formatQuantity(productionBags, 'bag')]);
+  };
+
   return (
     <>
       <SectionHeader title={t('reports.byDivision')} caption={t('reports.figures.profit')} />
       <RowGroup>
-        {report.divisions.map(({ division, profit, income, productionTonnes, productionBags }) => (
+        {report.divisions.map(({ division, profit, income, ...production }) => (
           <ListRow
             key={division}
             {...DIVISION_ICONS[division]}
             title={t(`terms.divisions.${division}`)}
-            subtitle={joinDetails([
-              productionTonnes > 0 && formatQuantity(productionTonnes, 't'),
-              productionBags > 0 && formatQuantity(productionBags, 'bag'),
-            ])}
+            subtitle={describeOutput(division, production)}
             lineCount={2}
             value={formatSignedAmount(profit)}
             valueTone={getSignTone(profit)}

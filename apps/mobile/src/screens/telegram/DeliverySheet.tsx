@@ -21,17 +21,21 @@ interface DeliveryProps {
   unreportedCount: number;
 }
 
-function DeliveryNotice({ delivery, unreportedCount }: DeliveryProps): ReactElement {
+function DeliveryNotice({ delivery, unreportedCount }: DeliveryProps): ReactElement | null {
   const { t } = useTranslation();
   if (delivery.isSending)
     return <Notice tone="info" icon="paper-plane-outline" message={t('telegram.sending')} />;
   if (delivery.error) return <TelegramErrorNotice error={delivery.error} />;
   if (delivery.lines.length > 0) return <DeliverySummary lines={delivery.lines} />;
-  if (unreportedCount === 0) return <Notice tone="positive" message={t('telegram.unsent.resolved')} />;
+  return unreportedCount === 0 ? <Notice tone="positive" message={t('telegram.unsent.resolved')} /> : null;
+}
+
+function UnsentWarning({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
   return (
     <Notice
       tone="warning"
-      title={t('telegram.unsent.title', { count: unreportedCount })}
+      title={t('telegram.unsent.title', { count })}
       message={t('telegram.unsent.message')}
     />
   );
@@ -67,7 +71,8 @@ export function DeliverySheet({
   const { lines, error, isSending } = deliveryProps.delivery;
 
   const hasLines = lines.length > 0;
-  const isWarningShown = !hasLines && !error && !isSending && deliveryProps.unreportedCount > 0;
+  const hasRejectedLines = lines.some(({ ok }) => !ok);
+  const isWarningShown = deliveryProps.unreportedCount > 0 && !isSending && !hasRejectedLines;
   const mustSetChatId = isOwner(member) && isChatIdMissing(error);
   const canCheckChatId = isOwner(member) && hasLines && lines.every(({ ok }) => !ok);
 
@@ -80,7 +85,7 @@ export function DeliverySheet({
     <Button label={t('telegram.setUp')} onPress={() => openScreen('TelegramSettings')} />
   ) : (
     <ButtonRow>
-      {isWarningShown && (
+      {isWarningShown && !hasLines && (
         <Button variant="secondary" label={t('queue.title')} onPress={() => openScreen('Queue')} />
       )}
       {canCheckChatId && (
@@ -91,7 +96,7 @@ export function DeliverySheet({
         />
       )}
       <SendButton {...deliveryProps} />
-      {hasLines && lines.every(({ ok }) => ok) && <Button label={t('common.done')} onPress={onClose} />}
+      {hasLines && !hasRejectedLines && <Button label={t('common.done')} onPress={onClose} />}
     </ButtonRow>
   );
 
@@ -99,6 +104,7 @@ export function DeliverySheet({
     <BottomSheet isOpen={isOpen} onClose={onClose} title={t('telegram.deliveryTitle')} footer={footer}>
       {!isOnline && <OfflineNotice />}
       <DeliveryNotice {...deliveryProps} />
+      {isWarningShown && <UnsentWarning count={deliveryProps.unreportedCount} />}
       {isSending && !hasLines ? <SkeletonRows rowCount={3} /> : <DeliveryLines lines={lines} />}
     </BottomSheet>
   );
