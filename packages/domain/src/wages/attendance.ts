@@ -1,4 +1,3 @@
-import { groupBy } from '../collections';
 import { getMonthRange, listDates, type DateRange } from '../dates';
 import type { Entry } from '../model/entry';
 import type { Worker } from '../model/masterRecords';
@@ -9,16 +8,19 @@ export const MAX_ATTENDANCE_DAY_COUNT = 31;
 
 export type AttendanceMark = Pick<Entry, 'date' | 'workerIds'>;
 
+export function listMarkedWorkerIds(marks: readonly AttendanceMark[], date: string): string[] {
+  return marks.filter((mark) => mark.date === date).flatMap(({ workerIds }) => workerIds);
+}
+
 /** Returns one mark for each date of `range`, with those of `workerIds` that `existingMarks` lack on it. */
 export function planAttendanceMarks(
   workerIds: readonly string[],
   range: DateRange,
   existingMarks: readonly AttendanceMark[],
 ): AttendanceMark[] {
-  const marksByDate = groupBy(existingMarks, ({ date }) => date);
   return listDates(range).flatMap((date) => {
-    const markedIds = new Set(marksByDate.get(date)?.flatMap((mark) => mark.workerIds));
-    const unmarkedIds = workerIds.filter((workerId) => !markedIds.has(workerId));
+    const markedIds = listMarkedWorkerIds(existingMarks, date);
+    const unmarkedIds = workerIds.filter((workerId) => !markedIds.includes(workerId));
     return unmarkedIds.length === 0 ? [] : [{ date, workerIds: unmarkedIds }];
   });
 }

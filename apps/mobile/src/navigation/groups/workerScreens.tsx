@@ -11,7 +11,8 @@ export type WorkerParamList = {
   WorkerDetail: DetailParams & { month?: string };
   WorkerForm: RecordFormParams | undefined;
   WagePaymentForm: (EntryFormParams & { workerId?: string }) | undefined;
-  AttendanceForm: EntryFormParams | undefined;
+  /** `month` presets the range to that month's days up to today. */
+  AttendanceForm: (EntryFormParams & { workerId?: string; month?: string }) | undefined;
 };
 
 export const workerScreens = (

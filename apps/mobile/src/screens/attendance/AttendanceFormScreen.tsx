@@ -1,8 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/layout/Screen';
+import { WorkFormLoader } from '../../components/work/WorkFormLoader';
+import type { ScreenProps } from '../../navigation/types';
+import { EditAttendanceForm } from './EditAttendanceForm';
+import { NewAttendanceForm } from './NewAttendanceForm';
 
-// UNBUILT_SCREEN
-export function AttendanceFormScreen(): ReactElement {
-  return <Screen title="AttendanceForm" />;
+export function AttendanceFormScreen({ route: { params } }: ScreenProps<'AttendanceForm'>): ReactElement {
+  return (
+    <WorkFormLoader kind="attendance" params={params}>
+      {(data) =>
+        data.entry ? (
+          <EditAttendanceForm data={data} />
+        ) : (
+          <NewAttendanceForm data={data} initialWorkerId={params?.workerId} initialMonth={params?.month} />
+        )
+      }
+    </WorkFormLoader>
+  );
 }

@@ -1,8 +1,50 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/layout/Screen';
+import { SummaryCard } from '../../components/layout/SummaryCard';
+import { DetailRow } from '../../components/lists/DetailRow';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { QueryScreen } from '../../components/states/QueryScreen';
+import {
+  buildDeliveryNoteContent,
+  describeDeliveryNote,
+  listDeliveryFields,
+} from '../../documents/deliveryNoteContent';
+import { useTextContext } from '../../documents/useTextContext';
+import { useDeliveryNote } from '../../hooks/data/useDocuments';
+import type { ScreenProps } from '../../navigation/types';
+import { DocumentScreen } from './DocumentScreen';
 
-// UNBUILT_SCREEN
-export function DeliveryNoteScreen(): ReactElement {
-  return <Screen title="DeliveryNote" />;
+export function DeliveryNoteScreen({ route }: ScreenProps<'DeliveryNote'>): ReactElement {
+  const context = useTextContext();
+  const { t, formatAmount, formatQuantity, currencyLabel } = context;
+  const title = t('entries.deliveryNote');
+
+  return (
+    <QueryScreen title={title} query={useDeliveryNote(route.params.entryId)}>
+      {(note) => (
+        <DocumentScreen
+          title={title}
+          subtitle={describeDeliveryNote(note, context)}
+          data={note}
+          buildContent={buildDeliveryNoteContent}
+        >
+          <SummaryCard
+            label={t('common.total')}
+            value={formatAmount(note.amount)}
+            unit={currencyLabel}
+            details={[
+              { label: t('terms.fields.quantity'), value: formatQuantity(note.qty, note.unit) },
+              { label: t('terms.fields.price'), value: formatAmount(note.price) },
+            ]}
+          />
+          <RowGroup>
+            <DetailRow label={t('terms.entities.product')} value={note.productName} />
+            {listDeliveryFields(note, context).map((field) => (
+              <DetailRow key={field.label} {...field} />
+            ))}
+          </RowGroup>
+        </DocumentScreen>
+      )}
+    </QueryScreen>
+  );
 }

@@ -1,8 +1,93 @@
-import type { ReactElement } from 'react';
+import { addMonths, canExportFinances, getMonth, getMonthRange, type DateRange } from '@toshdaftar/domain';
+import { useState, type ReactElement } from 'react';
 
-import { Screen } from '../../components/layout/Screen';
+import { Chip, ChipGroup } from '../../components/basics/Chip';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { SummaryCard } from '../../components/layout/SummaryCard';
+import { DateRangePicker } from '../../components/pickers/DateRangePicker';
+import { QueryScreen } from '../../components/states/QueryScreen';
+import { buildStatementContent, getClosingDebtLabel } from '../../documents/statementContent';
+import { useTextContext } from '../../documents/useTextContext';
+import { useStatement, type StatementData } from '../../hooks/data/useDocuments';
+import { useSession } from '../../hooks/data/useSession';
+import { useToday } from '../../hooks/data/useToday';
+import type { ScreenProps } from '../../navigation/types';
+import { DocumentScreen } from './DocumentScreen';
 
-// UNBUILT_SCREEN
-export function StatementScreen(): ReactElement {
-  return <Screen title="Statement" />;
+const RANGE_PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'allTime'] as const;
+type RangePreset = (typeof RANGE_PRESETS)[number];
+
+interface RangeSelection {
+  range: DateRange;
+  /** Absent for dates picked one by one. */
+  preset?: RangePreset;
+}
+
+function selectPreset(preset: RangePreset, today: string, firstEntryDate: string | null): RangeSelection {
+  const ranges: Record<RangePreset, DateRange> = {
+    thisMonth: { fromDate: `${getMonth(today)}-01`, toDate: today },
+    lastMonth: getMonthRange(addMonths(getMonth(today), -1)),
+    thisYear: { fromDate: `${today.slice(0, 4)}-01-01`, toDate: today },
+    allTime: { fromDate: firstEntryDate ?? today, toDate: today },
+  };
+  return { preset, range: ranges[preset] };
+}
+
+function StatementSummary({ statement }: { statement: StatementData }): ReactElement {
+  const context = useTextContext();
+  const { t, formatAmount, currencyLabel } = context;
+  return (
+    <SummaryCard
+      label={getClosingDebtLabel(statement, context)}
+      value={formatAmount(Math.abs(statement.closingDebt))}
+      unit={currencyLabel}
+      tone={statement.closingDebt < 0 ? 'positive' : undefined}
+      details={[
+        { label: t('documents.statement.openingDebt'), value: formatAmount(statement.openingDebt) },
+        { label: t('documents.statement.sold'), value: formatAmount(statement.soldAmount) },
+        { label: t('documents.statement.paid'), value: formatAmount(statement.paidAmount) },
+      ]}
+    />
+  );
+}
+
+export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactElement {
+  const { t, formatCount } = useTextContext();
+  const { member } = useSession();
+  const today = useToday();
+  const [selection, setSelection] = useState<RangeSelection>();
+  const { range, preset } = selection ?? selectPreset('thisMonth', today, null);
+  const query = useStatement(route.params.customerId, range);
+  const title = t('documents.statement.title');
+
+  return (
+    <QueryScreen title={title} query={canExportFinances(member) ? query : { ...query, data: null }}>
+      {(statement) => (
+        <DocumentScreen
+          title={title}
+          subtitle={statement.customerName}
+          data={statement}
+          buildContent={buildStatementContent}
+          isOutdated={query.isPlaceholderData}
+        >
+          <StatementSummary statement={statement} />
+          <SectionHeader
+            title={t('terms.entities.period')}
+            caption={formatCount(statement.rows.length, 'entries')}
+          />
+          <ChipGroup>
+            {RANGE_PRESETS.map((option) => (
+              <Chip
+                key={option}
+                label={t(`documents.statement.ranges.${option}`)}
+                isSelected={option === preset}
+                onPress={() => setSelection(selectPreset(option, today, statement.firstEntryDate))}
+              />
+            ))}
+          </ChipGroup>
+          <DateRangePicker range={range} onChange={(newRange) => setSelection({ range: newRange })} />
+        </DocumentScreen>
+      )}
+    </QueryScreen>
+  );
 }

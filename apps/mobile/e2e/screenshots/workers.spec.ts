@@ -1,0 +1,84 @@
+import { expect, test } from '../support/screenshotFixtures';
+
+function scrollToTop(locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
+
+test('workers, wages and attendance', async ({ phone, owner, capture, t }) => {
+  await phone.signIn(owner);
+  await phone.openFromMore(t('more.workers'));
+  await expect(phone.getRow(t('attendance.mark'))).toBeVisible();
+  await capture('workers-list');
+
+  await phone.tap(/^Rustam Qodirov/);
+  await expect(phone.getByText(t('workers.broughtForward'))).toBeVisible();
+  await capture('workers-detail');
+  await scrollToTop(phone.getByText(t('workers.paidInMonth')));
+  await capture('workers-detail-entries');
+  await phone.tap(t('workers.views.terms'));
+  await scrollToTop(phone.getByText(t('workers.rateHistory')));
+  await capture('workers-rates');
+  await phone.tap(t('workers.changeRate'));
+  await capture('workers-form-edit');
+  await phone.goBack();
+
+  await phone.tap(t('workers.views.days'));
+  await phone.tap(t('common.earlier'));
+  await capture('workers-calendar');
+  await phone.getByRole('checkbox').and(phone.page.locator('[aria-checked=true]')).first().click();
+  await capture('workers-calendar-locked-dialog');
+  await phone.tap(t('common.close'));
+
+  await phone.tap(t('workers.payWage'));
+  await phone.fill(t('terms.fields.amount'), '25000000');
+  await capture('workers-wage-payment');
+  await phone.goBack();
+  await phone.tap(t('common.discardConfirm'));
+  await expect(phone.getByText(t('workers.payslip'))).toBeVisible();
+  await phone.goBack();
+
+  await phone.setAirplaneMode(true);
+  await phone.tap(t('attendance.mark'));
+  await phone.tap(t('terms.divisions.quarry'));
+  await phone.tap(t('attendance.wholeDivision', { division: t('terms.divisions.quarry') }));
+  await capture('attendance-form');
+  await phone.tap(new RegExp(`^${t('common.fromDate')}`));
+  await capture('attendance-date-sheet');
+});
+
+test('the first worker', async ({ phone, emptyOwner, capture, t }) => {
+  await phone.signIn(emptyOwner);
+  await phone.openFromMore(t('more.workers'));
+  await expect(phone.getByText(t('workers.emptyTitle'))).toBeVisible();
+  await capture('workers-list-empty');
+
+  await phone.tap(t('common.add'));
+  await phone.tap(t('common.save'));
+  await capture('workers-form-errors');
+  await phone.setAirplaneMode(true);
+  await phone.fill(t('workers.name'), 'Olim Hamidov');
+  await phone.select(t('workers.payBasis'), t('terms.payBases.monthly'));
+  await phone.fill(t('workers.rate'), '3600000');
+  await phone.tap(t('common.save'));
+  await phone.tap('Olim Hamidov');
+  await phone.getByText(t('attendance.markDays')).scrollIntoViewIfNeeded();
+  await capture('workers-detail-no-days');
+
+  await phone.tap(t('attendance.markDays'));
+  await phone.tap(t('common.save'));
+  await scrollToTop(phone.getByText(t('workers.broughtForward')));
+  await capture('workers-detail-pending');
+  await phone.tap(t('terms.kinds.attendance'));
+  await phone.tap(t('common.edit'));
+  await capture('attendance-form-edit');
+});
+
+test('workers as a foreman sees them', async ({ phone, foreman, capture, t }) => {
+  await phone.signIn(foreman);
+  await phone.openFromMore(t('more.workers'));
+  await expect(phone.getRow(t('attendance.mark'))).toBeVisible();
+  await capture('workers-list-foreman');
+  await phone.tap(/^Ulugʻbek Saidov/);
+  await expect(phone.getByText(t('attendance.daysInOwnDivisions'))).toBeVisible();
+  await capture('workers-detail-foreman');
+});

@@ -1,0 +1,124 @@
+import {
+  buildDeliveryNote,
+  buildPayslip,
+  buildStatement,
+  getMonthRange,
+  hasPayTerms,
+  type DateRange,
+  type DeliveryNote,
+  type Payslip,
+  type Statement,
+  type Worker,
+} from '@toshdaftar/domain';
+
+import type { SqlDatabase } from '../sqlDatabase';
+import { findEntry } from './entries';
+import type { ListedEntry } from './entryPages';
+import { getLedgerTotalBefore } from './ledgerTotals';
+import { listMasterRecords } from './masterRecords';
+import { hasPendingPostings, listPostedEntries } from './postedEntries';
+import { getRecordNames, type RecordNames } from './recordNames';
+
+export interface DocumentData {
+  /** Whether the figures include changes that the server has not accepted yet. */
+  hasPendingChanges: boolean;
+}
+
+export interface StatementData extends Statement, DateRange, DocumentData {
+  customerName: string;
+  recordNames: RecordNames;
+  /** The date of the customer's first entry, which may lie outside the range. */
+  firstEntryDate: string | null;
+}
+
+export interface PayslipData extends Payslip, DocumentData {
+  worker: Worker;
+  month: string;
+  /** Oldest first. */
+  workEntries: ListedEntry[];
+  /** Oldest first. */
+  payments: ListedEntry[];
+}
+
+export type DeliveryNoteData = DeliveryNote & DocumentData;
+
+async function findFirstEntryDate(database: SqlDatabase, customerId: string): Promise<string | null> {
+  const [row] = await database.getAllAsync<{ date: string | null }>(
+    `SELECT MIN(date) AS date FROM postings WHERE ledger = 'customer' AND subject_id = ?`,
+    [customerId],
+  );
+  return row?.date ?? null;
+}
+
+/** Needs a replica with every entry. Returns `null` for a customer that is unknown or was rejected. */
+export async function findStatement(
+  database: SqlDatabase,
+  customerId: string,
+  range: DateRange,
+): Promise<StatementData | null> {
+  const [customer] = await listMasterRecords(database, 'customer', customerId);
+  if (!customer?.isCounted) return null;
+  const statement = buildStatement({
+    customer,
+    earlierTotal: await getLedgerTotalBefore(database, 'customer', customerId, range.fromDate),
+    entries: await listPostedEntries(database, 'customer', customerId, range),
+  });
+  return {
+    ...statement,
+    ...range,
+    customerName: customer.name,
+    recordNames: await getRecordNames(database),
+    firstEntryDate: await findFirstEntryDate(database, customerId),
+    hasPendingChanges:
+      customer.syncStatus === 'pending' || (await hasPendingPostings(database, customerId, range.toDate)),
+  };
+}
+
+async function getEarnedTotalBefore(database: SqlDatabase, workerId: string, month: string): Promise<number> {
+  const [row] = await database.getAllAsync<{ total: number | null }>(
+    `SELECT SUM(total) AS total FROM monthly_totals WHERE subject_id = ? AND ledger = 'wage_earned' AND month < ?`,
+    [workerId, month],
+  );
+  return row?.total ?? 0;
+}
+
+/** Returns `null` for a worker that is unknown, was rejected, or whose pay terms the member does not receive. */
+export async function findPayslip(
+  database: SqlDatabase,
+  workerId: string,
+  month: string,
+  currency: string,
+): Promise<PayslipData | null> {
+  const [worker] = await listMasterRecords(database, 'worker', workerId);
+  if (!worker?.isCounted || !hasPayTerms(worker)) return null;
+  const range = getMonthRange(month);
+  const workerMonth = {
+    worker,
+    month,
+    workEntries: await listPostedEntries(database, 'work', workerId, range),
+    payments: await listPostedEntries(database, 'wage_paid', workerId, range),
+  };
+  const payslip = buildPayslip({
+    ...workerMonth,
+    currency,
+    earlierEarnedTotal: await getEarnedTotalBefore(database, workerId, month),
+    earlierPaidTotal: await getLedgerTotalBefore(database, 'wage_paid', workerId, range.fromDate),
+  });
+  return {
+    ...payslip,
+    ...workerMonth,
+    hasPendingChanges:
+      worker.syncStatus === 'pending' || (await hasPendingPostings(database, workerId, range.toDate)),
+  };
+}
+
+/** Returns `null` unless the entry is a sale that counts. */
+export async function findDeliveryNote(
+  database: SqlDatabase,
+  entryId: string,
+): Promise<DeliveryNoteData | null> {
+  const sale = await findEntry(database, entryId);
+  if (!sale?.isCounted) return null;
+  const deliveryNote = buildDeliveryNote(sale, await getRecordNames(database));
+  return deliveryNote && { ...deliveryNote, hasPendingChanges: sale.syncStatus === 'pending' };
+}

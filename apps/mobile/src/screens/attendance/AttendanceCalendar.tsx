@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  canViewFinances,
+  getGrantedDivisions,
+  getMonthRange,
+  isDateClosed,
+  listOtherWork,
+  type Division,
+} from '@toshdaftar/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/basics/AppText';
+import { Button } from '../../components/basics/Button';
+import { Chip, ChipGroup } from '../../components/basics/Chip';
+import { ClosedPeriodNotice } from '../../components/entries/ClosedPeriodNotice';
+import { Field } from '../../components/forms/Field';
+import { Card } from '../../components/layout/Card';
+import { DetailRow } from '../../components/lists/DetailRow';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { MonthCalendar } from '../../components/pickers/MonthCalendar';
+import type { MonthStepperProps } from '../../components/pickers/MonthStepper';
+import { QueryContent } from '../../components/states/QueryContent';
+import { SkeletonRows } from '../../components/states/Skeleton';
+import { useWorkerMonthEntries } from '../../hooks/data/useAttendance';
+import { useClosedPeriodIds } from '../../hooks/data/usePeriods';
+import { useSession } from '../../hooks/data/useSession';
+import type { WorkerWithWages } from '../../hooks/data/useWorkers';
+import { useAttendanceDivisions } from './useAttendanceDivisions';
+import { useDayToggle } from './useDayToggle';
+
+export interface WorkerMonthProps extends MonthStepperProps {
+  worker: WorkerWithWages;
+}
+
+/** One worker's days in a month. A tap marks or unmarks a day at once. */
+export function AttendanceCalendar({ worker, month, onMonthChange }: WorkerMonthProps): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { member } = useSession();
+  const closedPeriodIds = useClosedPeriodIds();
+  const query = useWorkerMonthEntries(worker.id, month);
+  const { divisionOptions, defaultDivision } = useAttendanceDivisions(worker);
+  const [pickedDivision, setPickedDivision] = useState<Division>();
+
+  const division = pickedDivision ?? defaultDivision;
+  const workEntries = query.data ?? [];
+  const workedDates = [...new Set(workEntries.map(({ date }) => date))];
+  const toggleDay = useDayToggle(worker, workEntries, division);
+  const canCorrect =
+    !worker.deleted && (division !== undefined || getGrantedDivisions(member, 'edit').length > 0);
+  const { fromDate } = getMonthRange(month);
+
+  return (
+    <>
+      <Card>
+        <MonthCalendar
+          month={month}
+          onMonthChange={onMonthChange}
+          selectedDates={workedDates}
+          lockedDates={listOtherWork(workEntries).map(({ date }) => date)}
+          onDayPress={canCorrect && query.isSuccess ? toggleDay : undefined}
+        />
+        <AppText variant="secondary">
+          {canCorrect && `${t('attendance.calendarHint')} `}
+          {t('attendance.lockHint')}
+        </AppText>
+      </Card>
+      {division && isDateClosed(closedPeriodIds, division, fromDate) && (
+        <ClosedPeriodNotice division={division} date={fromDate} message={t('attendance.closedMessage')} />
+      )}
+      <QueryContent query={query} skeleton={<SkeletonRows rowCount={1} />}>
+        {() => (
+          <RowGroup>
+            <DetailRow
+              label={t(canViewFinances(member) ? 'attendance.daysWorked' : 'attendance.daysInOwnDivisions')}
+              value={String(workedDates.length)}
+            />
+          </RowGroup>
+        )}
+      </QueryContent>
+      {canCorrect && divisionOptions.length > 1 && (
+        <Field name="division" label={t('attendance.newDayDivision')}>
+          <ChipGroup>
+            {divisionOptions.map(({ value, label }) => (
+              <Chip
+                key={value}
+                label={label}
+                isSelected={value === division}
+                onPress={() => setPickedDivision(value)}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
+      )}
+      {canCorrect && division && (
+        <Button
+          variant="link"
+          icon="calendar-outline"
+          label={t('attendance.markRange')}
+          onPress={() => navigate('AttendanceForm', { workerId: worker.id, month, division })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { LANGUAGES, type Language } from '@toshdaftar/domain';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/basics/Button';
+import { SegmentedControl } from '../../components/basics/SegmentedControl';
+import { Field } from '../../components/forms/Field';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenFooter } from '../../components/layout/ScreenFooter';
+import type { ScreenHeaderProps } from '../../components/layout/ScreenHeader';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { useAction } from '../../components/overlays/useAction';
+import { Notice } from '../../components/states/Notice';
+import type { DocumentContent, TextContext } from '../../documents/content';
+import { renderDocument } from '../../documents/renderDocument';
+import type { DocumentData } from '../../hooks/data/useDocuments';
+import { useSession } from '../../hooks/data/useSession';
+import { useToday } from '../../hooks/data/useToday';
+import { useDevice } from '../../hooks/useDevice';
+import { useLanguage } from '../../hooks/useLanguage';
+import { LANGUAGE_NAMES } from '../../i18n/createI18n';
+import { createFormatters } from '../../i18n/formatters';
+
+interface DocumentScreenProps<Data> extends ScreenHeaderProps, PropsWithChildren {
+  data: Data;
+  buildContent: (data: Data, context: TextContext) => DocumentContent;
+  /** Blocks sharing while `data` still belongs to the range or month that was chosen before. */
+  isOutdated?: boolean;
+}
+
+/** The frame of a document's screen: its key figures as `children`, then the language and Share. */
+export function DocumentScreen<Data extends DocumentData>(props: DocumentScreenProps<Data>): ReactElement {
+  const { data, buildContent, isOutdated, children, ...headerProps } = props;
+  const { hasPendingChanges } = data;
+  const { t, i18n } = useTranslation();
+  const { name: businessName, currency, timeZone } = useSession().business;
+  const today = useToday();
+  const device = useDevice();
+  const { runAction, isRunning } = useAction();
+  const [language, setLanguage] = useState<Language>(useLanguage());
+
+  const shareDocument = (): Promise<void> => {
+    const settings = { t: i18n.getFixedT(language), language, today, currency, timeZone };
+    const context = { ...createFormatters(settings), t: settings.t };
+    const metadata = { businessName, issueDate: today, hasPendingChanges };
+    return device.sharePdf(renderDocument(buildContent(data, context), metadata, context));
+  };
+
+  return (
+    <Screen {...headerProps}>
+      <ScrollContent>
+        {hasPendingChanges && (
+          <Notice tone="warning" icon="time-outline" message={t('documents.pendingNotice')} />
+        )}
+        {children}
+      </ScrollContent>
+      <ScreenFooter>
+        <Field name="language" label={t('documents.language')}>
+          <SegmentedControl
+            label={t('documents.language')}
+            options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+            value={language}
+            onChange={setLanguage}
+          />
+        </Field>
+        <Button
+          icon="share-outline"
+          label={t('documents.share')}
+          isLoading={isRunning || isOutdated}
+          onPress={() => runAction({ run: shareDocument })}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
