@@ -1,4 +1,11 @@
-import { getEntryReferences, getMonth, getPostings, groupBy, type Ledger } from '@toshdaftar/domain';
+import {
+  getEntryReferences,
+  getMonth,
+  getPostings,
+  groupBy,
+  type Division,
+  type Ledger,
+} from '@toshdaftar/domain';
 
 import type { RecordRow } from './recordRows';
 import { isEntry } from './records';
@@ -14,6 +21,7 @@ export interface StoredPosting {
    */
   ledger: Ledger | 'reference';
   subjectId: string;
+  division: Division;
   month: string;
   value: number;
 }
@@ -29,7 +37,7 @@ export function getStoredPostings(row: RecordRow | null): StoredPosting[] {
     .filter(({ id }) => !postings.some(({ subjectId }) => subjectId === id))
     .map(({ id }) => ({ ledger: 'reference' as const, subjectId: id, value: 0 }));
   return [...postings, ...references].map(({ ledger, subjectId, value }) => {
-    return { table, entryId, ledger, subjectId, month, value };
+    return { table, entryId, ledger, subjectId, division: entry.division, month, value };
   });
 }
 

@@ -72,6 +72,8 @@ export function createReplica(storage: ReplicaStorage): Replica {
 
     // A power cut can then undo the last transactions, cursor included, but cannot damage the file.
     await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL');
+    // A sync page writes more than the default cache of 2 MB holds. A negative size is in kB.
+    await database.execAsync('PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY');
     if (isNewFile) {
       await runInTransaction(database, () =>
         database.execAsync(`${SCHEMA_SQL} PRAGMA user_version = ${SCHEMA_VERSION}`),

@@ -6,8 +6,10 @@ export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
 /** Returns a SELECT over a parameter that is a JSON array of rows, each an array of values. */
 export function selectJsonRows(columnNames: readonly string[]): string {
-  const columns = columnNames.map((name, index) => `value ->> ${index} AS ${name}`);
-  return `SELECT ${columns.join(', ')} FROM json_each(?)`;
+  const columns = columnNames.map((name, index) => `json_row ->> ${index} AS ${name}`);
+  // OFFSET stops SQLite from inlining the subquery, which would parse each row once per column.
+  return `SELECT ${columns.join(', ')}
+    FROM (SELECT jsonb(value) AS json_row FROM json_each(?) LIMIT -1 OFFSET 0)`;
 }
 
 /** Inserts `rows`, or updates those whose first column matches a stored row. Objects are stored as JSON. */

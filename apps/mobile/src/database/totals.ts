@@ -5,10 +5,10 @@ import { selectJsonRows } from './sql';
 import type { SqlDatabase } from './sqlDatabase';
 
 type SubjectKey = Pick<StoredPosting, 'ledger' | 'subjectId'>;
-export type MonthKey = Pick<StoredPosting, 'ledger' | 'subjectId' | 'month'>;
+type MonthKey = Pick<StoredPosting, 'ledger' | 'subjectId' | 'month' | 'division'>;
 
 const SUBJECT_KEYS = selectJsonRows(['subject_id', 'ledger']);
-const MONTH_KEYS = selectJsonRows(['subject_id', 'ledger', 'month']);
+const MONTH_KEYS = selectJsonRows(['subject_id', 'ledger', 'month', 'division']);
 
 function stringifyDistinctRows(rows: readonly string[][]): string {
   return JSON.stringify([...new Map(rows.map((row) => [row.join(), row])).values()]);
@@ -20,18 +20,21 @@ export async function recalculateMonthlyTotals(
 ): Promise<void> {
   if (keys.length === 0) return;
   const keyRows = stringifyDistinctRows(
-    keys.map(({ subjectId, ledger, month }) => [subjectId, ledger, month]),
+    keys.map(({ subjectId, ledger, month, division }) => [subjectId, ledger, month, division]),
   );
-  await database.runAsync(`DELETE FROM monthly_totals WHERE (subject_id, ledger, month) IN (${MONTH_KEYS})`, [
-    keyRows,
-  ]);
   await database.runAsync(
-    `WITH month_keys AS MATERIALIZED (${MONTH_KEYS})
+    `DELETE FROM monthly_totals WHERE (subject_id, ledger, month, division) IN (${MONTH_KEYS})`,
+    [keyRows],
+  );
+  await database.runAsync(
+    // A subquery per key sums straight from the index. GROUP BY would first sort the month's postings.
+    `WITH sums AS MATERIALIZED (
+       SELECT *, (SELECT SUM(value) FROM postings
+                  WHERE ledger = month_key.ledger AND subject_id = month_key.subject_id
+                    AND division = month_key.division AND date BETWEEN month || '-01' AND month || '-31') AS total
+       FROM (${MONTH_KEYS}) AS month_key)
      INSERT INTO monthly_totals (subject_id, ledger, month, division, total)
-     SELECT subject_id, ledger, month, division, SUM(value)
-     FROM month_keys CROSS JOIN postings USING (ledger, subject_id)
-     WHERE date BETWEEN month || '-01' AND month || '-31'
-     GROUP BY subject_id, ledger, month, division`,
+     SELECT * FROM sums WHERE total IS NOT NULL`,
     [keyRows],
   );
 }
