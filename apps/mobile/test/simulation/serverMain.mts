@@ -14,6 +14,24 @@ import { startTestServer } from '../../../../backend/test/support/testServer';
 // Small pages, so that faults also fall between the pages of one pull.
 const CONFIG = { syncPageSize: 10, rateLimitPerMinute: 1_000_000 };
 
+// Holds the transaction of a customer whose name ends in "slow" after it has taken its version.
+const SLOW_COMMIT_TRIGGER = `
+  create function delay_commit() returns trigger language plpgsql
+    as 'begin perform pg_sleep(0.5); return new; end';
+  create trigger delay_commit after insert on customers
+    for each row when (new.name like '%slow') execute function delay_commit()`;
+
+/** On a clock that stands still, overlapping writes would take the same version, and one would fail. */
+function createRunningClock() {
+  let offsetMs = 0;
+  return {
+    now: () => new Date(Date.now() + offsetMs),
+    setTime(timestamp) {
+      offsetMs = Date.parse(timestamp) - Date.now();
+    },
+  };
+}
+
 const maintenanceUrl = replaceDatabaseName(
   loadEnvironment().DATABASE_URL ?? DEFAULT_DATABASE_URL,
   'postgres',
@@ -23,7 +41,8 @@ const databaseUrl = replaceDatabaseName(maintenanceUrl, databaseName);
 
 await executeStatement(maintenanceUrl, `create database ${databaseName}`);
 await migrateDatabase(databaseUrl);
-const server = await startTestServer(databaseUrl, { config: CONFIG });
+await executeStatement(databaseUrl, SLOW_COMMIT_TRIGGER);
+const server = await startTestServer(databaseUrl, { config: CONFIG, clock: createRunningClock() });
 
 const COMMANDS = {
   createOwner: (credentials) =>

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { DIVISIONS, getPeriodId, RuleError } from '@toshdaftar/domain';
 
 import { findDependents } from '../../src/sync/queue/dependencies';
@@ -95,10 +97,27 @@ async function editOneEntryOnEveryPhone(business, _phone, pick) {
   await reconnectEveryPhone(business);
 }
 
-/** The only step in which requests overlap, so the only one whose order the seed does not decide. */
+/** The requests overlap, so the seed does not decide their order. */
 async function reconnectEveryPhone({ phones }) {
   for (const phone of phones) phone.network.setOnline(true);
   await Promise.all(phones.map((phone) => phone.sync()));
+}
+
+/** The owner writes and pulls while another write is uncommitted. Without the lock, the cursor would pass it. */
+async function syncDuringSlowCommit(business, _phone, pick) {
+  const [ownerPhone, ...staffPhones] = business.phones;
+  const staffPhone = pick(staffPhones);
+  const saveCustomer = (phone, name) =>
+    save(business, phone, () => [
+      { entity: 'customer', action: 'create', input: { id: randomUUID(), name } },
+    ]);
+
+  await reconnectEveryPhone(business);
+  await saveCustomer(staffPhone, `${createMarker(business)} slow`);
+  await saveCustomer(ownerPhone, createMarker(business));
+  await Promise.all([ownerPhone.sync(), staffPhone.sync()]);
+  await saveCustomer(ownerPhone, createMarker(business));
+  await ownerPhone.sync();
 }
 
 async function resolveRejection(business, phone, pick) {
@@ -185,9 +204,9 @@ const STEP_WEIGHTS = [
   [saveAndKillApp, 5],
   [editOneEntryOnEveryPhone, 1],
   [resolveRejection, 4],
-  [goOffline, 7],
+  [goOffline, 9],
   [goOnline, 2],
-  [reconnectEveryPhone, 1],
+  [syncDuringSlowCommit, 2],
   [planNetworkFault, 2],
   [advanceTime, 1],
   [changeGrants, 2],
