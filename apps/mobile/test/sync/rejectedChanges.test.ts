@@ -171,6 +171,23 @@ it('replaces a rejected delete when the record is deactivated instead', async ()
   expect(await phone.read(listCustomers)).toMatchObject([{ active: false, syncStatus: 'synced' }]);
 });
 
+it('keeps the date of a rejected rate change when a later rejected edit is fixed with it', async () => {
+  const { api, worker } = createQuarry();
+  const phone = await startSignedInPhone(api);
+  phone.goOffline();
+  await phone.updateRecord('worker', worker.id, { rate: 120_000, effectiveFrom: '2026-03-16' });
+  await phone.updateRecord('worker', worker.id, { name: 'Bobur A.' });
+  api.failAlways(/PATCH/, respondWithError('permission_denied'));
+  await phone.reconnect();
+  api.clearFailures();
+
+  await phone.updateRecord('worker', worker.id, { name: 'Bobur Aliyev' });
+  await phone.sync();
+
+  const { rateHistory } = api.state.records.worker.get(worker.id);
+  expect(rateHistory.at(-1)).toMatchObject({ effectiveFrom: '2026-03-16', rate: 120_000 });
+});
+
 describe('the dependents of a rejected create', () => {
   it('wait, and are in no total', async () => {
     const { api, phone, customerId } = await prepareRejectedCustomer();

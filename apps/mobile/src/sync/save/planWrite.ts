@@ -77,7 +77,8 @@ function planUpdate(
   }
 
   const typedDate = write.entity === 'worker' ? write.changes.effectiveFrom : undefined;
-  const effectiveFrom = typedDate || replacedItems.at(-1)?.effectiveFrom || context.today;
+  const rejectedDate = replacedItems.flatMap((item) => item.effectiveFrom ?? []).at(-1);
+  const effectiveFrom = typedDate || rejectedDate || context.today;
   const record = rules.updateRecord(before, { ...changes, effectiveFrom }, context);
   const changedFields = listChangedFields(before, record);
   if (changedFields.length === 0) return null;
