@@ -12,6 +12,7 @@ export const test = baseTest.extend({
   theme: ['dark', { option: true }],
 
   telegram: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here
     async ({}, provide) => {
       const telegram = await startFakeTelegramServer();
       await provide(telegram);
