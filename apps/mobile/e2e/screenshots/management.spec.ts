@@ -1,0 +1,173 @@
+import { addMonths, getMonth } from '@toshdaftar/domain';
+
+import { getToday } from '../support/apiSession';
+import { insertLoadingWithoutWorker } from '../support/invalidEntries';
+import { expect, test } from '../support/screenshotFixtures';
+
+const USUAL_VALUES = {
+  staffName: 'Jasur Toshmatov',
+  customerName: 'Sardor Qurilish',
+  productName: 'Gravel 5–20',
+  price: 70_000,
+};
+const EXTREME_VALUES = {
+  staffName: 'Жасурбек Абдурахмонбекович Тошматов-Шарафиддинов',
+  customerName: 'ООО «Сардор Қурилиш» Самарқанд вилояти Нуробод тумани филиали',
+  productName: 'Щебень 5–20 мытый, фракционированный, высший сорт',
+  price: 41_000_000_000,
+};
+
+/** Adds four sales to the previous month, all above a later price limit and beyond the stock. */
+async function addSalesWithProblems(owner, { customerName, productName, price }) {
+  const month = addMonths(getMonth(getToday()), -1);
+  const worker = await owner.addRecord('worker', { name: 'Bobur', payBasis: 'daily', rate: 150_000 });
+  await owner.addRecord('worker', {
+    name: 'Rustam Nazarov',
+    payBasis: 'monthly',
+    rate: 3_000_000,
+    divisionId: 'quarry',
+  });
+  const customer = await owner.addRecord('customer', { name: customerName });
+  const product = await owner.addRecord('product', { name: productName, unit: 't' });
+  const fields = {
+    kind: 'sale',
+    division: 'quarry',
+    productId: product.id,
+    customerId: customer.id,
+    workerIds: [worker.id],
+  };
+  const sales = [];
+  for (const day of [11, 14, 19, 23]) {
+    sales.push(await owner.addRecord('entry', { ...fields, date: `${month}-${day}`, qty: day, price }));
+  }
+  await owner.updateRecord('product', product.id, { maxPrice: price - 10_000 });
+  return { month, sales };
+}
+
+test('staff', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => {
+  const { staffName } = hasExtremeData ? EXTREME_VALUES : USUAL_VALUES;
+  await phone.signIn(emptyOwner);
+  await phone.setAirplaneMode(true);
+  await phone.openFromMore(t('more.staff'));
+  await capture('staff-offline');
+  await phone.setAirplaneMode(false);
+  await expect(phone.getByText(t('staff.emptyTitle'))).toBeVisible();
+  await capture('staff-empty');
+
+  const cashier = await emptyOwner.addStaff({ enterprise: { create: true } }, { name: 'Malika Saidova' });
+  await cashier.callApi('PUT', '/sync/status', { pendingPeriodIds: [] });
+  const operator = await emptyOwner.addStaff(
+    { crusher: { create: true, edit: true } },
+    { name: 'Шерзод Каримов' },
+  );
+  await emptyOwner.callApi('PATCH', `/staff/${operator.member.uid}`, { active: false });
+  await phone.tap(t('common.add'));
+  await phone.tap(t('staff.createAccount'));
+  await capture('staff-form-errors');
+  await phone.fill(t('staff.name'), staffName);
+  await phone.fill(t('auth.login'), 'jasur');
+  await phone.fill(t('staff.temporaryPassword'), cashier.password.slice(0, 10));
+  await phone.tap(t('staff.presets.foreman'));
+  await phone.getByText(t('staff.enterpriseHint')).scrollIntoViewIfNeeded();
+  await capture('staff-form');
+  await phone.tap(t('staff.createAccount'));
+  await expect(phone.getRow('Malika Saidova')).toBeVisible();
+  await capture('staff-list');
+
+  await phone.tap(staffName);
+  await capture('staff-detail');
+  await phone.tap(t('staff.disable'));
+  await capture('staff-disable-dialog');
+  await phone.tap(t('common.cancel'));
+  await phone.tap(t('common.edit'));
+  await capture('staff-edit');
+  await phone.goBack();
+  await phone.tap(t('staff.resetPassword'));
+  await capture('staff-reset-password');
+  await phone.goBack();
+  await expect(phone.getByText(t('staff.lastSync'))).toBeAttached();
+  await phone.goBack();
+  await phone.tap(emptyOwner.member.name);
+  await capture('staff-owner');
+  await phone.tap(t('more.changePassword'));
+  await phone.setAirplaneMode(true);
+  await capture('staff-change-password-offline');
+});
+
+test('change log', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => {
+  const values = hasExtremeData ? EXTREME_VALUES : USUAL_VALUES;
+  const foreman = await emptyOwner.addStaff(
+    { quarry: { edit: true, delete: true } },
+    { name: values.staffName },
+  );
+  const { month, sales } = await addSalesWithProblems(emptyOwner, values);
+  await foreman.callApi('DELETE', `/entries/${sales[2].id}`);
+  await emptyOwner.callApi('POST', `/periods/crusher_${month}/close`, {});
+  await emptyOwner.callApi('POST', `/periods/crusher_${month}/reopen`, {
+    reason: 'Elektr hisobi kech keldi',
+  });
+  await emptyOwner.updateRecord('entry', sales[1].id, { vehiclePlate: '30 A 247 KB' });
+  await foreman.updateRecord('entry', sales[1].id, {
+    vehiclePlate: '30 B 915 MA',
+    baseVersion: sales[1].version,
+  });
+  await emptyOwner.updateRecord('entry', sales[0].id, { qty: 24, priceOverride: true });
+
+  await phone.signIn(emptyOwner);
+  await phone.page.route('**/log-items*', (route) => route.abort(), { times: 1 });
+  await phone.openFromMore(t('more.changeLog'));
+  await expect(phone.getByText(t('common.loadFailed'))).toBeVisible();
+  await capture('log-error');
+  await phone.tap(t('common.retry'));
+  await expect(phone.getByText(t('changeLog.marks.priceOverride'))).toBeVisible();
+  await capture('log');
+  await phone.tap(t('changeLog.compareVersions'));
+  await capture('log-conflict-sheet');
+  await phone.tap(t('common.close'));
+  await phone.getByText(t('changeLog.marks.reopening')).evaluate((badge) => badge.scrollIntoView());
+  await capture('log-scrolled');
+  await phone.page.mouse.wheel(0, -5000);
+  await phone.tap(t('changeLog.filters.person'));
+  await capture('log-person-sheet');
+  await phone.tap(values.staffName);
+  await phone.tap(t('changeLog.filters.dates'));
+  await capture('log-dates-sheet');
+  await phone.tap(t('common.yesterday'));
+  await expect(phone.getByText(t('common.noMatchTitle'))).toBeVisible();
+  await capture('log-no-match');
+  await phone.setAirplaneMode(true);
+  await phone.tap(t('common.clearFilter'));
+  await capture('log-offline');
+});
+
+test('close period', async ({ phone, server, emptyOwner, hasExtremeData, capture, t }) => {
+  const { month } = await addSalesWithProblems(emptyOwner, hasExtremeData ? EXTREME_VALUES : USUAL_VALUES);
+  await insertLoadingWithoutWorker(server, emptyOwner.member, `${month}-11`);
+  await emptyOwner.callApi('POST', `/periods/crusher_${month}/check`, {});
+  await emptyOwner.callApi('POST', `/periods/enterprise_${month}/close`, {});
+
+  await phone.signIn(emptyOwner);
+  await phone.openFromMore(t('more.closePeriod'));
+  await capture('periods');
+  await phone.tap(t('periods.checkData'));
+  await expect(phone.getByText(t('periods.problems.missingWorker'))).toBeVisible();
+  await capture('periods-problems');
+  await phone.getByText(t('periods.statuses.closed')).scrollIntoViewIfNeeded();
+  await capture('periods-warnings');
+  await phone.tap(t('terms.divisions.crusher'));
+  await capture('periods-checked');
+  await phone.tap(t('terms.divisions.enterprise'));
+  await phone.tap(t('periods.reopen'));
+  await capture('periods-reopen');
+  await phone.goBack();
+  await phone.setAirplaneMode(true);
+  await capture('periods-offline');
+});
+
+test('closing the current month', async ({ phone, emptyOwner, capture, t }) => {
+  await phone.signIn(emptyOwner);
+  await phone.openFromMore(t('more.closePeriod'));
+  await phone.tap(t('periods.checkData'));
+  await phone.tap(t('periods.close'));
+  await capture('periods-current-month-dialog');
+});
