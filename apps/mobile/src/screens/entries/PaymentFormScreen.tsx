@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup } from '../../components/basics/Chip';
 import { AccountField } from '../../components/entries/AccountField';
 import { AmountTotal } from '../../components/entries/AmountTotal';
 import { CustomerField } from '../../components/entries/CustomerField';
 import { EntryFormLoader, type EntryFormData } from '../../components/entries/EntryFormLoader';
 import { EntryFormScreen } from '../../components/entries/EntryFormScreen';
 import { useEntryForm } from '../../components/entries/useEntryForm';
+import { AmountChip } from '../../components/forms/AmountChip';
 import { MoneyField } from '../../components/forms/NumberField';
 import { setFormValue } from '../../components/forms/useAppForm';
 import { Stack } from '../../components/layout/Stack';
@@ -26,7 +26,7 @@ interface PaymentFormProps {
 function PaymentForm({ data, initialCustomerId }: PaymentFormProps): ReactElement {
   const { entry, commonValues, defaultAccountId } = data;
   const { t } = useTranslation();
-  const { formatAmount, formatNumberInput } = useFormatters();
+  const { formatNumberInput } = useFormatters();
   const form = useEntryForm(
     {
       ...commonValues,
@@ -60,13 +60,11 @@ function PaymentForm({ data, initialCustomerId }: PaymentFormProps): ReactElemen
       <Stack gap="sm">
         <MoneyField control={control} name="amount" label={t('terms.fields.amount')} autoFocus={!entry} />
         {!entry && debt !== undefined && (
-          <ChipGroup>
-            <Chip
-              role="button"
-              label={t('entries.wholeDebt', { amount: formatAmount(debt) })}
-              onPress={() => setFormValue(form, 'amount', formatNumberInput(debt))}
-            />
-          </ChipGroup>
+          <AmountChip
+            label={t('entries.wholeDebt')}
+            amount={debt}
+            onSelect={(text) => setFormValue(form, 'amount', text)}
+          />
         )}
       </Stack>
       <AccountField control={control} name="accountId" label={t('entries.paidInto')} />
