@@ -5,7 +5,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/basics/AppText';
 import { EntryRow } from '../../components/entries/EntryRow';
+import { useEntrySummary } from '../../components/entries/useEntrySummary';
+import { joinDetails } from '../../components/lists/joinDetails';
 import type { CashBookEntry } from '../../hooks/data/useCashBook';
+import { useRecordNames } from '../../hooks/data/useRecordNames';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 
@@ -33,12 +36,28 @@ export function DayTotals({ day }: { day: CashBookDay }): ReactElement {
 
 /** An entry as this account sees it: a transfer has a sign, and the caption is the balance after it. */
 export function CashBookRow({ entry }: { entry: CashBookEntry }): ReactElement {
+  const { t } = useTranslation();
   const { formatAmount, formatSignedAmount } = useFormatters();
+  const names = useRecordNames();
+  const summarizeEntry = useEntrySummary();
+  const isIncoming = entry.postingValue > 0;
+
+  // The standard subtitle names the account, which is already the screen's title.
+  const describeEntry = (): string | undefined => {
+    if (entry.kind !== 'transfer') return summarizeEntry({ ...entry, accountId: null }).subtitle;
+    const name = names[(isIncoming ? entry.accountId : entry.toAccountId) ?? ''] ?? '';
+    return joinDetails([
+      t(isIncoming ? 'accounts.transferFrom' : 'accounts.transferTo', { name }),
+      entry.note,
+    ]);
+  };
+
   return (
     <EntryRow
       entry={entry}
+      subtitle={describeEntry()}
       value={formatSignedAmount(fromLedgerValue('account', entry.postingValue))}
-      valueTone={entry.postingValue > 0 ? 'positive' : 'negative'}
+      valueTone={isIncoming ? 'positive' : 'negative'}
       caption={entry.balanceAfter === null ? undefined : formatAmount(entry.balanceAfter)}
     />
   );

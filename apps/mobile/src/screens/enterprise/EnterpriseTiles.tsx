@@ -22,6 +22,9 @@ import { useMonthlyReport } from '../../hooks/data/useMonthlyReport';
 import { useToday } from '../../hooks/data/useToday';
 import { useFormatters } from '../../hooks/useFormatters';
 
+/** A longer amount would break across the lines of a tile's caption. */
+const MAX_CAPTION_AMOUNT_LENGTH = 14;
+
 function AccountTile({
   type,
   allAccounts,
@@ -37,8 +40,16 @@ function AccountTile({
     (account) => account.type === type && isRecordListed(account, account.balance ?? 0),
   );
   const accountIds = accounts.map(({ id }) => id);
-  const todayChange = useTurnover(accountIds, { fromDate: today, toDate: today }).data?.netAmount;
+  const todayChange = useTurnover(accountIds, { fromDate: today, toDate: today }).data?.netAmount ?? 0;
   const balance = sumBalances(accounts);
+
+  const describeAccounts = (): string => {
+    if (accounts.length === 0) return t('accounts.emptyTitle');
+    const amount = formatSignedAmount(todayChange);
+    return todayChange !== 0 && amount.length <= MAX_CAPTION_AMOUNT_LENGTH
+      ? t('enterprise.todayChange', { amount })
+      : t('enterprise.accountCount', { count: accounts.length });
+  };
 
   const openAccounts = (): void => {
     const [id, ...otherIds] = accountIds;
@@ -52,11 +63,7 @@ function AccountTile({
       label={t(`terms.accountTypes.${type}`)}
       value={formatAmount(balance)}
       valueTone={balance < 0 ? 'negative' : undefined}
-      caption={
-        todayChange
-          ? t('enterprise.todayChange', { amount: formatSignedAmount(todayChange) })
-          : t('enterprise.accountCount', { count: accounts.length })
-      }
+      caption={describeAccounts()}
       onPress={openAccounts}
     />
   );

@@ -36,11 +36,8 @@ function LoanEntryRow({ entry }: { entry: ListedEntry }): ReactElement {
     <EntryRow
       entry={entry}
       title={entry.kind === 'loan_in' ? t('terms.kinds.loan_in') : partName}
-      subtitle={joinDetails([
-        formatShortDate(entry.date),
-        entry.accountId && names[entry.accountId],
-        entry.note,
-      ])}
+      subtitle={joinDetails([entry.accountId && names[entry.accountId], entry.note])}
+      caption={formatShortDate(entry.date)}
     />
   );
 }

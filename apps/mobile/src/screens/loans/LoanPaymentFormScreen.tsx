@@ -79,6 +79,16 @@ function NewPaymentForm({
     t('loans.aboveOutstanding', { amount: formatMoney(outstandingPrincipal) }),
   );
 
+  // The error of an empty payment is under the principal, although typing the interest also fixes it.
+  const clearEmptyPaymentError = (): void => {
+    if (form.getFieldState('amount').error?.type === 'loan_payment_empty') form.clearErrors('amount');
+  };
+
+  const selectInterest = (text: string): void => {
+    setFormValue(form, 'interestAmount', text);
+    clearEmptyPaymentError();
+  };
+
   const savePayment: SubmitFields<LoanPayment> = (payment) => {
     const inputs = splitLoanPayment(payment, { repaymentId: data.id, interestId });
     return saveWrites(inputs.map((input) => ({ entity: 'entry', action: 'create', input })));
@@ -112,13 +122,10 @@ function NewPaymentForm({
           control={control}
           name="interestAmount"
           label={t('terms.categories.interest')}
+          onChangeText={clearEmptyPaymentError}
           placeholder="0"
         />
-        <AmountChip
-          label={t('loans.estimatedInterest')}
-          amount={unpaidInterest}
-          onSelect={(text) => setFormValue(form, 'interestAmount', text)}
-        />
+        <AmountChip label={t('loans.estimatedInterest')} amount={unpaidInterest} onSelect={selectInterest} />
       </Stack>
       <AccountField control={control} name="accountId" label={t('entries.paidFrom')} />
     </EntryFormScreen>
