@@ -10,6 +10,8 @@ import { Touchable } from '../basics/Touchable';
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
+  /** A line under the subtitle. It is never truncated. */
+  footnote?: string;
   /** How many lines the title and the subtitle may each take before they are truncated. */
   lineCount?: number;
   icon?: IconName;
@@ -53,6 +55,7 @@ export function ListRow(props: ListRowProps): ReactElement {
             {subtitle}
           </AppText>
         )}
+        {Boolean(props.footnote) && <AppText variant="secondary">{props.footnote}</AppText>}
       </View>
       {hasFigures && (
         <View style={styles.figures}>

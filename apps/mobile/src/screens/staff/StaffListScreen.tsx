@@ -2,22 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { isOwner, type Member } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/basics/AppText';
-import { Icon } from '../../components/basics/Icon';
-import { IconTile, type IconAppearance } from '../../components/basics/IconTile';
-import { Touchable } from '../../components/basics/Touchable';
+import type { IconAppearance } from '../../components/basics/IconTile';
 import { FloatingButton } from '../../components/layout/FloatingButton';
 import { Screen } from '../../components/layout/Screen';
 import { joinDetails } from '../../components/lists/joinDetails';
+import { ListRow } from '../../components/lists/ListRow';
 import { SectionedList, type ListSection } from '../../components/lists/SectionedList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { ServerQueryNotice, ServerQueryPlaceholder } from '../../components/states/ServerQueryStates';
 import { useStaff } from '../../hooks/data/useStaff';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';
-import { SPACING } from '../../theme';
 import { useMemberTexts } from './useMemberTexts';
 
 function getMemberIcon(member: Member): IconAppearance {
@@ -31,19 +27,13 @@ function MemberRow({ member }: { member: Member }): ReactElement {
   const navigation = useNavigation();
   const { describeAccess, describeLastSync } = useMemberTexts();
   return (
-    <Touchable onPress={() => navigation.navigate('StaffDetail', { uid: member.uid })} style={styles.row}>
-      <IconTile {...getMemberIcon(member)} />
-      <View style={styles.texts}>
-        <AppText variant="strong" numberOfLines={1}>
-          {member.name}
-        </AppText>
-        <AppText variant="secondary" numberOfLines={1}>
-          {joinDetails([member.login, describeAccess(member)])}
-        </AppText>
-        <AppText variant="secondary">{describeLastSync(member)}</AppText>
-      </View>
-      <Icon name="chevron-forward" size={16} />
-    </Touchable>
+    <ListRow
+      {...getMemberIcon(member)}
+      title={member.name}
+      subtitle={joinDetails([member.login, describeAccess(member)])}
+      footnote={describeLastSync(member)}
+      onPress={() => navigation.navigate('StaffDetail', { uid: member.uid })}
+    />
   );
 }
 
@@ -88,14 +78,3 @@ export function StaffListScreen({ navigation }: ScreenProps<'StaffList'>): React
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
-  texts: { flex: 1 },
-});
