@@ -16,11 +16,13 @@ test('workers, wages and attendance', async ({ phone, owner, capture, t }) => {
   await scrollToTop(phone.getByText(t('workers.paidInMonth')));
   await capture('workers-detail-entries');
   await phone.tap(t('workers.views.terms'));
-  await scrollToTop(phone.getByText(t('workers.rateHistory')));
-  await capture('workers-rates');
   await phone.tap(t('workers.changeRate'));
   await capture('workers-form-edit');
-  await phone.goBack();
+  await phone.setAirplaneMode(true);
+  await phone.fill(t('workers.rate'), '5500');
+  await phone.tap(t('common.save'));
+  await scrollToTop(phone.getByText(t('workers.rateHistory')));
+  await capture('workers-rates');
 
   await phone.tap(t('workers.views.days'));
   await phone.tap(t('common.earlier'));
@@ -37,7 +39,8 @@ test('workers, wages and attendance', async ({ phone, owner, capture, t }) => {
   await expect(phone.getByText(t('workers.payslip'))).toBeVisible();
   await phone.goBack();
 
-  await phone.setAirplaneMode(true);
+  await phone.fill(t('workers.search'), 'Юсуф');
+  await capture('workers-list-search');
   await phone.tap(t('attendance.mark'));
   await phone.tap(t('terms.divisions.quarry'));
   await phone.tap(t('attendance.wholeDivision', { division: t('terms.divisions.quarry') }));

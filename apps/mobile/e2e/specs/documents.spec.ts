@@ -1,4 +1,3 @@
-import { getToday } from '../support/apiSession';
 import { expect, test } from '../support/fixtures';
 
 const CUSTOMER_NAME = 'ООО "Тош" <b>& Co';

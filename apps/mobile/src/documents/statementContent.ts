@@ -8,9 +8,8 @@ function describeEntry(entry: Entry, { recordNames }: StatementData, context: Te
   const { t, formatAmount, formatQuantity } = context;
   const { kind, productId, qty, unit, price, vehiclePlate } = entry;
   if (productId === null || qty === null || unit === null || price === null) return t(`terms.kinds.${kind}`);
-  const calculation = `${formatQuantity(qty, unit)} × ${formatAmount(price)}`;
-  const unbreakableParts = [calculation, vehiclePlate].map((part) => part?.replace(/ /g, '\u00a0'));
-  return joinDetails([recordNames[productId], ...unbreakableParts]);
+  const calculation = `${formatQuantity(qty, unit)} ×\u00a0${formatAmount(price)}`;
+  return joinDetails([recordNames[productId], calculation, vehiclePlate?.replace(/ /g, '\u00a0')]);
 }
 
 /** Names the closing figure, which is shown without its sign. */

@@ -8,6 +8,7 @@ export const DOCUMENT_STYLES = `
 }
 * { box-sizing: border-box; margin: 0; }
 body {
+  padding: 0 1pt;
   font: 9.5pt/1.35 -apple-system, Roboto, "Noto Sans", Arial, sans-serif;
   font-variant-numeric: tabular-nums;
   color: #0e2544;
@@ -34,12 +35,12 @@ dd { font-weight: 600; }
 table { width: 100%; border-spacing: 0; font-size: 9pt; }
 thead { display: table-header-group; }
 tr { break-inside: avoid; }
-th, td { padding: 4pt 5pt; text-align: left; vertical-align: top; }
+th, td { padding: 3.5pt 4pt; text-align: left; vertical-align: top; }
 th { background: #e8edf5; border-bottom: 0.75pt solid #0e2544; }
 td { border-bottom: 0.5pt solid #d9e0eb; }
 .text { width: 100%; }
 .date, .reference, .number { white-space: nowrap; }
-.number { padding-left: 10pt; text-align: right; }
+.number { padding-left: 8pt; text-align: right; }
 .total td { background: #f3f5f9; font-weight: 700; }
 tr:last-child, footer { break-before: avoid; }
 footer { padding-top: 14pt; break-inside: avoid; }

@@ -7,6 +7,7 @@ import {
   listServerRecords,
   openFromMore,
   returnToForeground,
+  setOnline,
   startSignedIn,
   tap,
   waitForFigure,
@@ -173,6 +174,21 @@ describe('paying a wage', () => {
     await tap('Save');
 
     await waitForFigure('Unpaid', 'Unpaid0 UZS');
+  });
+
+  it('lists a payment that the server rejects without counting it', async () => {
+    const phone = await openWorkedMonthWorker('W3');
+    await setOnline(phone, false);
+    await tap('Pay wage');
+    await tap('All unpaid: 110 000');
+    await tap('Save');
+    await waitForFigure('Unpaid', 'Unpaid0 UZS');
+
+    phone.api.closePeriod('enterprise_2026-04');
+    await setOnline(phone, true);
+
+    expect(await screen.findByText('Not counted')).toBeOnTheScreen();
+    await waitForFigure('Unpaid', 'Unpaid110 000 UZS');
   });
 
   it('says which part of the amount is an advance', async () => {

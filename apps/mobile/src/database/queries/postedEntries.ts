@@ -2,7 +2,7 @@ import { getPostings, type DateRange, type Entry, type Ledger } from '@toshdafta
 
 import { parseRecordColumns, type RecordColumns } from '../records';
 import type { SqlDatabase } from '../sqlDatabase';
-import type { ListedEntry } from './entryPages';
+import { NEWEST_FIRST, type ListedEntry } from './entryPages';
 
 /** Returns every counted entry that posts to one subject of `ledger` within the range, oldest first. */
 export async function listPostedEntries(
@@ -16,6 +16,20 @@ export async function listPostedEntries(
      WHERE ledger = ? AND subject_id = ? AND postings.date BETWEEN ? AND ?
      ORDER BY postings.date, postings.created_order, postings.entry_key`,
     [ledger, subjectId, fromDate, toDate],
+  );
+  return rows.map((row) => parseRecordColumns<Entry>(row));
+}
+
+export async function listRejectedEntries(
+  database: SqlDatabase,
+  subjectId: string,
+  { fromDate, toDate }: DateRange,
+): Promise<ListedEntry[]> {
+  const rows = await database.getAllAsync<RecordColumns>(
+    `SELECT record, sync_state FROM entries WHERE entry_key IN (
+       SELECT entry_key FROM rejected_postings WHERE subject_id = ? AND date BETWEEN ? AND ?)
+     ${NEWEST_FIRST}`,
+    [subjectId, fromDate, toDate],
   );
   return rows.map((row) => parseRecordColumns<Entry>(row));
 }

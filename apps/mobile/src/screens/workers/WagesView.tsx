@@ -1,4 +1,4 @@
-import { getWorkShare, type WageLine } from '@toshdaftar/domain';
+import { getMonthRange, getWorkShare, type WageLine } from '@toshdaftar/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +13,7 @@ import { describeWorkQuantity } from '../../documents/wageText';
 import { usePayslip } from '../../hooks/data/useDocuments';
 import type { ListedEntry } from '../../hooks/data/useEntries';
 import { useRecordNames } from '../../hooks/data/useRecordNames';
+import { useRejectedEntries } from '../../hooks/data/useRejectedEntries';
 import type { WorkerMonthProps } from '../attendance/AttendanceCalendar';
 import { MissingDaysNotice } from './MissingDaysNotice';
 import { WageBreakdown } from './WageBreakdown';
@@ -42,7 +43,7 @@ function WorkRow({ entry, lines }: { entry: ListedEntry; lines: readonly WageLin
       subtitle={joinDetails([
         formatShortDate(entry.date),
         sharedTotal
-          ? `${describeWorkQuantity(sharedTotal, context)} ÷ ${sharedTotal.workerCount}`
+          ? `${describeWorkQuantity(sharedTotal, context)} / ${sharedTotal.workerCount}`
           : t(`terms.divisions.${entry.division}`),
       ])}
       value={share ? describeWorkQuantity(share, context) : undefined}
@@ -60,10 +61,12 @@ export function WagesView(props: WorkerMonthProps & { header: ReactNode }): Reac
   const query = usePayslip(worker.id, month, { keepsPreviousData: true });
   const payslip = query.error ? null : query.data;
   const { payments = [], workEntries = [], lines = [] } = payslip ?? {};
+  const rejectedEntries = useRejectedEntries(worker.id, getMonthRange(month)).data ?? [];
 
   return (
     <SectionedList
       sections={[
+        { key: 'rejected', title: t('workers.notCounted'), items: rejectedEntries },
         { key: 'payments', title: t('workers.payments'), items: [...payments].reverse() },
         {
           key: 'work',

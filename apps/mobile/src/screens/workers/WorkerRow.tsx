@@ -32,6 +32,7 @@ export function WorkerRow({ worker, needsAttendance }: WorkerRowProps): ReactEle
         !active && t('records.inactive'),
         hasPayTerms(worker) && describeRate(worker, context),
       ])}
+      lineCount={2}
       value={wages ? formatAmount(Math.abs(wages.unpaidAmount)) : undefined}
       valueTone={hasAdvance ? 'positive' : undefined}
       caption={hasAdvance ? t('terms.advance') : undefined}
