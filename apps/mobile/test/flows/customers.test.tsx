@@ -130,7 +130,7 @@ describe('the customer detail', () => {
   it('includes the opening debt in the debt after each entry', async () => {
     await openCustomer(createPhoneWithDebtor(), 'Nurafshon');
 
-    expect(await screen.findByRole('button', { name: /Gravel · 8\st/ })).toHaveTextContent(/1 000 000$/);
+    expect(await screen.findByRole('button', { name: /8\st · Gravel/ })).toHaveTextContent(/1 000 000$/);
   });
 
   it('lowers the debt by a recorded payment', async () => {
@@ -142,6 +142,17 @@ describe('the customer detail', () => {
 
     await waitForFigure('Owes you', '450 000 UZS');
   });
+
+  it.each([[['New sale']], [['Actions', 'Refund']]])(
+    'chooses the customer in the form behind %j',
+    async (labels) => {
+      await openCustomer(createPhoneWithDebtor(), 'Nurafshon');
+
+      for (const label of labels) await tap(label);
+
+      expect(await screen.findByLabelText(/^Customer, Nurafshon/)).toBeOnTheScreen();
+    },
+  );
 
   it('dials the number without its punctuation', async () => {
     const phone = createPhoneWithDebtor();
@@ -253,6 +264,16 @@ describe('search', () => {
     await searchFor(phone, '3eba-10c4');
 
     expect(await screen.findByRole('button', { name: /01 A 247 KB/ })).toHaveTextContent(/deleted/);
+  });
+
+  it('searches again on Retry after a failed read', async () => {
+    const phone = createPhoneWithDebtor();
+    phone.replicaStorage.failOnce(/INDEXED BY entries_with_search_text/);
+    await searchFor(phone, '247');
+
+    await tap('Retry');
+
+    expect(await screen.findByText(/01 A 247 KB/)).toBeOnTheScreen();
   });
 
   it('says when nothing matches', async () => {

@@ -20,9 +20,10 @@ export function CustomerEntryRow({ entry, openingDebt }: CustomerEntryRowProps):
   const names = useRecordNames();
   const { formatAmount, formatCount, formatQuantity, formatShortDate } = useFormatters();
   const isSale = kind === 'sale';
+  // The quantity comes first, so that a long product name cannot push it out of the row.
   const goods = joinDetails([
-    productId && names[productId],
     qty !== null && unit && formatQuantity(qty, unit),
+    productId && names[productId],
   ]);
   const details = isSale
     ? [accountId && t('customers.paidNow'), vehiclePlate ?? (trips ? formatCount(trips, 'trips') : null)]
