@@ -57,7 +57,8 @@ export interface RecordColumns {
 export function parseRecordColumns<Target>(row: RecordColumns): WithSyncState<Target> {
   const syncState =
     row.sync_state === null ? SYNCED_STATE : (JSON.parse(row.sync_state) as SyncState<Target>);
-  return { ...(JSON.parse(row.record) as Target), ...syncState };
+  // A spread would copy every field again, which dominates the time and the garbage of a long export.
+  return Object.assign(JSON.parse(row.record) as Target & object, syncState);
 }
 
 export function isEntry(record: AnyRecord): record is Entry {
