@@ -13,8 +13,10 @@ const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
 const MARGINS_IN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 
 function appendText(file: File, text: string): void {
+  if (text === '') return;
   try {
-    file.write(text, { append: true });
+    // Bytes, because converting to a native string may drop a leading byte order mark.
+    file.write(new TextEncoder().encode(text), { append: true });
   } catch (error) {
     throw new StorageError(`appending to ${file.name}`, error);
   }
