@@ -11,7 +11,7 @@ import {
   startSignedIn,
   tap,
 } from '../support/renderApp';
-import { openMonthlyReport } from '../support/reportNavigation';
+import { goToMonthlyReport, openMonthlyReport } from '../support/reportNavigation';
 
 const CHAT_ID = '-1001234567890';
 
@@ -127,8 +127,7 @@ describe('sending the report to Telegram', () => {
     await openNewEntry('Expense');
     await fill('Amount', '200000');
     await tap('Save');
-    await tap('Enterprise');
-    await tap('Monthly report');
+    await goToMonthlyReport();
 
     await tap('Send to Telegram');
     await screen.findByText('1 entry has not reached the server');

@@ -1,59 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  OTHER_INCOME_SUBJECT,
-  type Division,
-  type MonthlyReport,
-  type ProfitReport,
-  type ReportFigures,
-} from '@toshdaftar/domain';
+import { OTHER_INCOME_SUBJECT, type MonthlyReport, type ProfitReport } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { DetailRow } from '../../components/lists/DetailRow';
-import { joinDetails } from '../../components/lists/joinDetails';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
-import { DIVISION_ICONS, ENTITY_ICONS, ENTRY_KIND_ICONS } from '../../components/records/appearance';
+import { ENTITY_ICONS, ENTRY_KIND_ICONS } from '../../components/records/appearance';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { Tone } from '../../theme';
+import { DivisionRow } from './DivisionRow';
 import { ExpenseBars } from './ExpenseBars';
-
-type Production = Pick<ReportFigures, 'productionTonnes' | 'productionBags'>;
-
-function getSignTone(amount: number): Tone | undefined {
-  if (amount === 0) return undefined;
-  return amount > 0 ? 'positive' : 'negative';
-}
+import { getSignTone } from './signTone';
 
 export function DivisionsSection({ report }: { report: MonthlyReport }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { formatAmount, formatSignedAmount, formatQuantity } = useFormatters();
-
-  const describeOutput = (division: Division, { productionTonnes, productionBags }: Production): string => {
-    if (division === 'enterprise') return t('reports.overheads');
-    if (productionTonnes === 0) return '';
-    const quantity = formatQuantity(productionTonnes, 't');
-    if (division === 'quarry') return t('reports.extracted', { quantity });
-    return joinDetails([quantity, productionBags > 0 && formatQuantity(productionBags, 'bag')]);
-  };
-
   return (
     <>
       <SectionHeader title={t('reports.byDivision')} caption={t('reports.figures.profit')} />
       <RowGroup>
-        {report.divisions.map(({ division, profit, income, ...production }) => (
-          <ListRow
-            key={division}
-            {...DIVISION_ICONS[division]}
-            title={t(`terms.divisions.${division}`)}
-            subtitle={describeOutput(division, production)}
-            lineCount={2}
-            value={formatSignedAmount(profit)}
-            valueTone={getSignTone(profit)}
-            caption={income > 0 ? t('reports.ofIncome', { amount: formatAmount(income) }) : undefined}
-            onPress={() => navigate('DivisionReport', { month: report.month, division })}
+        {report.divisions.map((figures) => (
+          <DivisionRow
+            key={figures.division}
+            figures={figures}
+            onPress={() => navigate('DivisionReport', { month: report.month, division: figures.division })}
           />
         ))}
       </RowGroup>
