@@ -4,7 +4,7 @@ import { listClosedPeriodIds } from '../../database/queries/periods';
 import { runInTransaction } from '../../database/replica';
 import type { SqlDatabase } from '../../database/sqlDatabase';
 import type { LocalStores } from '../localData';
-import { applyQueue } from '../overlay';
+import { applyQueue, findAffectedRecordIds } from '../overlay';
 import { mergeSaves } from '../queue/pendingQueue';
 import type { QueuedChange } from '../queue/queuedChange';
 import type { StoredSave } from '../queue/queueFormat';
@@ -54,9 +54,12 @@ async function applyWrites(
   let stockShortage: StockShortage | null = null;
 
   async function applySave(write: Write): Promise<void> {
+    const previousItems = items;
     items = mergeSaves([earlierSave, save]);
+    // Fixing a rejected create also releases the changes that waited for it, which a later write may edit.
+    const ids = [getWriteRecordId(write), ...findAffectedRecordIds(previousItems, items)];
     const { closedPeriodIds } = saveContext;
-    await applyQueue(database, [getWriteRecordId(write)], items, { currency, closedPeriodIds });
+    await applyQueue(database, ids, items, { currency, closedPeriodIds });
   }
 
   for (const write of writes) {
