@@ -5,12 +5,22 @@ async function leaveChangedForm(phone, t) {
   await phone.tap(t('common.discardConfirm'));
 }
 
+async function chooseInSheet(phone, t, name) {
+  await expect(phone.page.getByRole('dialog')).toBeVisible();
+  await phone.fill(t('common.search'), name);
+  await phone.tap(new RegExp(`^${name}`));
+}
+
+async function chooseProduct(phone, t, name) {
+  await phone.tap(t('common.showAllOf', { label: t('terms.entities.product') }));
+  await chooseInSheet(phone, t, name);
+}
+
 async function startGravelSale(phone, t) {
   await phone.openNewEntry('sale');
   await phone.tap(t('entries.chooseCustomer'));
-  await phone.fill(t('common.search'), 'Nurobod Beton');
-  await phone.tap(/^Nurobod Beton/);
-  await phone.tap(/^Shagʻal/);
+  await chooseInSheet(phone, t, 'Nurobod Beton');
+  await chooseProduct(phone, t, 'Shagʻal');
   await expect(phone.getByRole('textbox', t('terms.fields.price'))).not.toHaveValue('');
   await phone.fill(t('terms.fields.quantity'), '24');
   await phone.getByRole('checkbox').first().click();
@@ -73,10 +83,11 @@ test('work forms and tabs of the owner', async ({ phone, owner, capture, t }) =>
   await phone.tap(t('home.newEntry'));
   await capture('quarry-new-entry');
   await phone.tap(t('terms.kinds.extraction'));
-  await phone.tap(/^Qum/);
+  await chooseProduct(phone, t, 'Qum');
   await phone.fill(t('terms.fields.quantity'), '50');
   await phone.fill(t('terms.fields.trips'), '4');
   await phone.tap(/^Jasur/);
+  await phone.getByText(t('quarry.operationType')).scrollIntoViewIfNeeded();
   await capture('quarry-operation-form');
   await phone.tap(t('quarry.operations.blasting'));
   await phone.tap(t('quarry.noProduct'));
@@ -93,6 +104,7 @@ test('work forms and tabs of the owner', async ({ phone, owner, capture, t }) =>
   await phone.tap(/^Farhod/);
   await phone.tap(/^Ёқуб/);
   await phone.fill(t('terms.units.bag'), '1400');
+  await phone.getByText(t('terms.entities.product')).scrollIntoViewIfNeeded();
   await capture('production-form');
   await phone.fill(t('terms.fields.tonnes'), '34,875');
   await phone.tap(t('crusher.addInput'));

@@ -2,16 +2,15 @@ import { groupNumberText } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Field } from '../../components/forms/Field';
 import { InputBox } from '../../components/forms/InputBox';
 import { NumberField } from '../../components/forms/NumberField';
+import { FieldRow } from '../../components/work/FieldRow';
 import { QuantityField } from '../../components/work/QuantityField';
 import { useChosenProduct, useMeasuredQuantity } from '../../components/work/useChosenProduct';
 import { discardTypedTonnes, type WorkForm, type WorkFormProps } from '../../components/work/workForm';
 import { useFormatters } from '../../hooks/useFormatters';
-import { SPACING } from '../../theme';
 
 /** Shows the calculated tonnes until they are typed over. */
 function TonnesField({ form }: { form: WorkForm }): ReactElement {
@@ -52,35 +51,20 @@ export function OutputFields({ form, data }: WorkFormProps): ReactElement {
   const isBagged = chosen?.unit === 'bag';
 
   return (
-    <View style={styles.row}>
-      <View style={styles.quantity}>
-        <QuantityField form={form} data={data} label={isBagged ? t('terms.units.bag') : undefined} />
-      </View>
+    <FieldRow minWidths={[126, 94, 82]}>
+      <QuantityField form={form} data={data} label={isBagged ? t('terms.units.bag') : undefined} />
       {isBagged && (
-        <View style={styles.weight}>
-          <NumberField
-            control={form.control}
-            name="bagKg"
-            label={t('terms.fields.bagKg')}
-            suffix={t('terms.kilogram')}
-            placeholder={formatNumberInput(chosen.product.bagKg)}
-            selectTextOnFocus
-            onChangeText={() => discardTypedTonnes(form)}
-          />
-        </View>
+        <NumberField
+          control={form.control}
+          name="bagKg"
+          label={t('terms.fields.bagKg')}
+          suffix={t('terms.kilogram')}
+          placeholder={formatNumberInput(chosen.product.bagKg)}
+          selectTextOnFocus
+          onChangeText={() => discardTypedTonnes(form)}
+        />
       )}
-      {chosen && chosen.unit !== 't' && (
-        <View style={styles.weight}>
-          <TonnesField form={form} />
-        </View>
-      )}
-    </View>
+      {chosen && chosen.unit !== 't' && <TonnesField form={form} />}
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  // Wider than the other two, because it also holds the unit button.
-  quantity: { flex: 4 },
-  weight: { flex: 3 },
-});

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/basics/AppText';
 import { NumberField } from '../../components/forms/NumberField';
-import { Columns } from '../../components/layout/Columns';
 import { Stack } from '../../components/layout/Stack';
+import { FieldRow } from '../../components/work/FieldRow';
 import { QuantityField } from '../../components/work/QuantityField';
 import { useChosenProduct } from '../../components/work/useChosenProduct';
 import { useStockText } from '../../components/work/useStockText';
@@ -24,7 +24,7 @@ export function QuantityAndPriceFields(props: WorkFormProps): ReactElement {
 
   return (
     <Stack gap="xs">
-      <Columns>
+      <FieldRow minWidths={[135, 135]}>
         <QuantityField
           {...props}
           hint={chosen && describeStock(chosen.product, chosen.unit, chosen.factors)}
@@ -38,7 +38,7 @@ export function QuantityAndPriceFields(props: WorkFormProps): ReactElement {
           selectTextOnFocus
           onChangeText={markPriceTyped}
         />
-      </Columns>
+      </FieldRow>
       {lastSale?.unit && lastSale.price !== null && (
         <AppText variant="secondary">
           {t('sales.lastPrice', {
