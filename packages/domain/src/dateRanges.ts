@@ -7,7 +7,7 @@ export function moveRangeEnd(
   date: string,
   maxDayCount = Infinity,
 ): DateRange {
-  const { fromDate, toDate } = { ...range, [end]: date };
+  const { fromDate, toDate }: DateRange = { ...range, [end]: date };
   if (fromDate > toDate) return { fromDate: date, toDate: date };
   if (countDaysBetween(fromDate, toDate) < maxDayCount) return { fromDate, toDate };
   return end === 'fromDate'
