@@ -76,6 +76,13 @@ test('staff', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => {
 
   await phone.tap(staffName);
   await capture('staff-detail');
+  await phone.tap(t('records.history'));
+  await expect(phone.getByText(t('common.today'))).toBeVisible();
+  await capture('log-history');
+  await phone.tap('jasur');
+  await capture('log-new-record-sheet');
+  await phone.tap(t('common.close'));
+  await phone.goBack();
   await phone.tap(t('staff.disable'));
   await capture('staff-disable-dialog');
   await phone.tap(t('common.cancel'));
@@ -152,6 +159,9 @@ test('close period', async ({ phone, server, emptyOwner, hasExtremeData, capture
   await phone.tap(t('periods.checkData'));
   await expect(phone.getByText(t('periods.problems.missingWorker'))).toBeVisible();
   await capture('periods-problems');
+  await phone.tap(t('periods.approveAll', { priceCount: 4 }));
+  await capture('periods-approve-dialog');
+  await phone.tap(t('common.cancel'));
   await phone.getByText(t('periods.statuses.closed')).scrollIntoViewIfNeeded();
   await capture('periods-warnings');
   await phone.tap(t('terms.divisions.crusher'));

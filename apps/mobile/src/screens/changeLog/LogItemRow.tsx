@@ -91,7 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.sm,
     borderRadius: RADII.control,
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.background,
   },
   lines: { flex: 1, gap: SPACING.xs },
 }));
