@@ -1,4 +1,4 @@
-import { expect, test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/demoFixtures';
 
 test('customers and search', async ({ phone, owner, capture, t }) => {
   const captureSearch = async (query, expectedText, name) => {

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { expect, test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/demoFixtures';
 
 /** Shares the open document and prints it to `screenshots/<language>/<name>.pdf`. */
 async function printDocument({ phone, language, t }, name) {

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/demoFixtures';
 
 async function openEnterprise(phone, member, t) {
   await phone.signIn(member);

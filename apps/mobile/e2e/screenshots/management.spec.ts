@@ -2,7 +2,7 @@ import { addMonths, getMonth } from '@toshdaftar/domain';
 
 import { getToday } from '../support/apiSession';
 import { insertLoadingWithoutWorker } from '../support/invalidEntries';
-import { expect, test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/demoFixtures';
 
 const USUAL_VALUES = {
   staffName: 'Jasur Toshmatov',

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/demoFixtures';
 
 test('products', async ({ phone, owner, capture, t }) => {
   await phone.signIn(owner);

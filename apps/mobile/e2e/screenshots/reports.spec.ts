@@ -1,4 +1,4 @@
-import { expect, test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/demoFixtures';
 
 async function openReport(phone, t) {
   await phone.openTab(t('terms.divisions.enterprise'));

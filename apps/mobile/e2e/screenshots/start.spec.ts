@@ -1,4 +1,4 @@
-import { expect, test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/demoFixtures';
 
 test('sign-in', async ({ phone, capture, t }) => {
   await phone.fill(t('auth.login'), 'dilshod');

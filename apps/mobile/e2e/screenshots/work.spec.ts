@@ -1,4 +1,4 @@
-import { expect, test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/demoFixtures';
 
 async function leaveChangedForm(phone, t) {
   await phone.goBack();

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/demoFixtures';
 
 function scrollToTop(locator) {
   return locator.evaluate((element) => element.scrollIntoView());
