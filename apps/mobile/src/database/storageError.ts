@@ -1,5 +1,6 @@
-// AsyncStorage and expo-sqlite report these conditions only in their messages.
-const DISK_FULL_MESSAGE = /disk is full|SQLITE_FULL|no space left|out of space|ENOSPC/i;
+// AsyncStorage and expo-sqlite report these conditions only in their messages. iOS translates the
+// description of a file error, but not its code: 640 is NSFileWriteOutOfSpaceError.
+const DISK_FULL_MESSAGE = /disk is full|SQLITE_FULL|no space left|ENOSPC|NSCocoaErrorDomain Code=640/i;
 const DAMAGED_FILE_MESSAGE = /disk image is malformed|not a database|malformed database schema/i;
 
 /** A failure of AsyncStorage or SQLite. */

@@ -9,7 +9,11 @@ import { createFakeStorage } from './fakeStorage';
  * To restart the phone, stop its runtime and create another from the same services.
  * For a second phone of the same business, pass the first one's `api`.
  */
-export function createFakeSyncServices({ api, clock = api?.clock ?? createFakeClock() } = {}) {
+export function createFakeSyncServices({
+  api,
+  clock = api?.clock ?? createFakeClock(),
+  storage = createFakeStorage(),
+} = {}) {
   const server = api ?? createFakeApi({ clock });
   const network = createFakeNetwork();
   return {
@@ -19,7 +23,7 @@ export function createFakeSyncServices({ api, clock = api?.clock ?? createFakeCl
       if (!network.isOnline()) throw new Error('Network Error');
       return server.httpAdapter(config);
     },
-    storage: createFakeStorage(),
+    storage,
     replicaStorage: createFakeReplicaStorage(),
     network,
     appState: createFakeAppState(),

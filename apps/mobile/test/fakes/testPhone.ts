@@ -20,8 +20,8 @@ export const updateWrite = (entity, id, changes) => ({ entity, action: 'update',
 export const deleteWrite = (entity, id) => ({ entity, action: 'delete', id });
 
 /** Starts the app's runtime, without an interface and signed out. It is stopped after the test. */
-export async function startPhone(api, { clock } = {}) {
-  const services = createFakeSyncServices({ api, clock });
+export async function startPhone(api, { clock, storage } = {}) {
+  const services = createFakeSyncServices({ api, clock, storage });
   const phone = {
     ...services,
     runtime: createAppRuntime(services),

@@ -1,5 +1,6 @@
 import { readFigures } from '../database/replicaFigures';
 import { createFakeApi } from '../fakes/api/fakeApi';
+import { createWrite } from '../fakes/testPhone';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 export const WRITE_GRANTS = { create: true, edit: true, delete: true };
@@ -13,6 +14,14 @@ export function createQuarry() {
   const worker = api.addRecord('worker', { name: 'Bobur', payBasis: 'daily', rate: 100_000 });
   const today = { date: '2026-04-15', division: 'quarry' };
   const work = { ...today, productId: gravel.id, qty: 10, workerIds: [worker.id] };
+  /** On credit, for 500,000. */
+  const buildSale = (fields = {}) => ({
+    ...work,
+    kind: 'sale',
+    customerId: customer.id,
+    price: 50_000,
+    ...fields,
+  });
 
   return {
     api,
@@ -29,14 +38,18 @@ export function createQuarry() {
       ...fields,
     }),
     buildExtraction: (fields = {}) => ({ ...work, kind: 'extraction', ...fields }),
-    /** On credit, for 500,000. */
-    buildSale: (fields = {}) => ({
-      ...work,
-      kind: 'sale',
-      customerId: customer.id,
-      price: 50_000,
-      ...fields,
-    }),
+    buildSale,
+    /** A sale of which 200,000 is paid in cash. */
+    buildPartPaidSaleWrites: (saleFields) => [
+      createWrite('entry', buildSale(saleFields)),
+      createWrite('entry', {
+        ...today,
+        kind: 'payment_in',
+        customerId: customer.id,
+        accountId: cash.id,
+        amount: 200_000,
+      }),
+    ],
     listServerEntries: () => api.state.listRecords('entry'),
   };
 }

@@ -10,6 +10,12 @@ import { getQueueKeyPrefix, parseSave, serializeSave, type StoredSave } from './
 /** Android stores a value over 2 MB but cannot read it back. A UTF-16 unit takes at most 3 bytes. */
 const MAX_VALUE_LENGTH = 600_000;
 
+/**
+ * iOS stores a value of this length in its own file. Given a shorter one, it deletes the file before it
+ * writes the new value, so a failure in between loses both. Such a value is padded with spaces instead.
+ */
+const MIN_FILE_VALUE_LENGTH = 1025;
+
 export interface QueueSnapshot {
   /** In sequence order. */
   items: readonly QueueItem[];
@@ -43,6 +49,7 @@ export async function loadPendingQueue(
   onChange: (snapshot: QueueSnapshot) => void,
 ): Promise<PendingQueue> {
   const savesByKey = new Map<string, StoredSave>();
+  const fileBackedKeys = new Set<string>();
   let unreadableKeys: string[] = [];
   let items: readonly QueueItem[] = [];
 
@@ -51,13 +58,20 @@ export async function loadPendingQueue(
     onChange({ items, unreadableKeys });
   }
 
+  function cacheSave(key: string, save: StoredSave, text: string): void {
+    savesByKey.set(key, save);
+    if (text.length >= MIN_FILE_VALUE_LENGTH) fileBackedKeys.add(key);
+  }
+
   async function writeSave(key: string, save: StoredSave): Promise<void> {
     if (save.changes.length === 0 && save.replacedChangeIds.length === 0) {
       await storage.removeItem(key);
       savesByKey.delete(key);
+      fileBackedKeys.delete(key);
     } else {
-      await storage.setItem(key, serializeSave(save));
-      savesByKey.set(key, save);
+      const text = serializeSave(save).padEnd(fileBackedKeys.has(key) ? MIN_FILE_VALUE_LENGTH : 0);
+      await storage.setItem(key, text);
+      cacheSave(key, save, text);
     }
     publishItems();
   }
@@ -79,7 +93,9 @@ export async function loadPendingQueue(
       for (const [key, save] of savesByKey) {
         if (save.replacedChangeIds.length === 0) continue;
         for (const changeId of save.replacedChangeIds) await rewriteChange(changeId, () => []);
-        await writeSave(key, { ...save, replacedChangeIds: [] });
+        // A Save with two writes of one record replaces one of its own changes.
+        const changes = save.changes.filter(({ id }) => !save.replacedChangeIds.includes(id));
+        await writeSave(key, { changes, replacedChangeIds: [] });
       }
     } catch {
       // `replacedChangeIds` still hides them, and the next Save or start removes them.
@@ -88,7 +104,7 @@ export async function loadPendingQueue(
 
   for (const [key, text] of await listItemsWithPrefix(storage, getQueueKeyPrefix(uid))) {
     const save = parseSave(text);
-    if (save) savesByKey.set(key, save);
+    if (save && text) cacheSave(key, save, text);
     else unreadableKeys.push(key);
   }
   publishItems();
@@ -101,7 +117,14 @@ export async function loadPendingQueue(
       if (length > MAX_VALUE_LENGTH) {
         throw new RuleError('limit_exceeded', `a save of length ${length} exceeds ${MAX_VALUE_LENGTH}`);
       }
-      await writeSave(`${getQueueKeyPrefix(uid)}${createUuid()}`, save);
+      const key = `${getQueueKeyPrefix(uid)}${createUuid()}`;
+      try {
+        await writeSave(key, save);
+      } catch (error) {
+        // iOS keeps the value of a failed write in memory, and would store it with the next write of any key.
+        await Promise.allSettled([storage.removeItem(key)]);
+        throw error;
+      }
       await removeReplacedChanges();
     },
     update: (changeId, fields) => rewriteChange(changeId, (change) => [{ ...change, ...fields }]),
