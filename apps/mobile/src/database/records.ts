@@ -17,7 +17,7 @@ export interface RecordKey {
 }
 
 export interface Rejection {
-  /** `dependency_rejected` marks a change that waits for a rejected create. */
+  /** `dependency_rejected` marks a change that waits for a rejected one. */
   code: ApiErrorCode | 'dependency_rejected';
   field?: string;
   /** The `ValidationReason` of `field`. */
@@ -30,7 +30,7 @@ export interface SyncState<Target = AnyRecord> {
   /** The status of the record's latest queued change. */
   syncStatus: SyncStatus;
   rejection: Rejection | null;
-  /** The id of the latest queued change, for Retry and Discard. */
+  /** The id of the first rejected or waiting change, for Retry and Discard; otherwise of the latest. */
   changeId: string | null;
   /** The values of a rejected create or edit, with which a form opens to fix it. */
   draft: Target | null;

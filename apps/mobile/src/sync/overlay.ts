@@ -23,14 +23,21 @@ function applyChange(record: AnyRecord | null, change: QueueItem): AnyRecord | n
   return { ...record, ...pickFields(change.record, change.changedFields ?? []) };
 }
 
-function getSyncState(latestItem: QueueItem, draft: AnyRecord | null, isCounted: boolean): SyncState {
-  const changeId = latestItem.id;
-  if (latestItem.status === 'pending') {
-    return { syncStatus: 'pending', rejection: null, changeId, draft: null, isCounted };
+function getSyncState(
+  items: readonly QueueItem[],
+  draft: AnyRecord | null,
+  isCounted: boolean,
+): SyncState | null {
+  // The first blocked item has the reason, and the others wait for it.
+  const blockedItems = items.filter(({ status }) => status !== 'pending');
+  const item = blockedItems[0] ?? items.at(-1);
+  if (!item) return null;
+  if (item.status === 'pending') {
+    return { syncStatus: 'pending', rejection: null, changeId: item.id, draft: null, isCounted };
   }
-  const rejection = latestItem.rejection ?? { code: 'dependency_rejected' };
-  const isRejectedDelete = isCounted && latestItem.action === 'delete';
-  return { syncStatus: 'rejected', rejection, changeId, draft: isRejectedDelete ? null : draft, isCounted };
+  const rejection = item.rejection ?? { code: 'dependency_rejected' };
+  const hasDraft = blockedItems.some(({ action }) => action !== 'delete');
+  return { syncStatus: 'rejected', rejection, changeId: item.id, draft: hasDraft ? draft : null, isCounted };
 }
 
 /** @param items The queued changes of this record, in sequence order. */
@@ -44,8 +51,7 @@ function buildRow(
   const record = countedRecord ?? draft;
   if (!record) return null;
 
-  const latestItem = items.at(-1);
-  const syncState = latestItem ? getSyncState(latestItem, draft, countedRecord !== null) : null;
+  const syncState = getSyncState(items, draft, countedRecord !== null);
   return { entity, id: record.id, record, serverRecord, syncState };
 }
 

@@ -2,7 +2,7 @@ import { listEntries } from '../../src/database/queries/entries';
 import { listCustomers } from '../../src/database/queries/masterRecords';
 import { findDependents } from '../../src/sync/queue/dependencies';
 import { respondWithError } from '../fakes/api/failures';
-import { startSignedInPhone } from '../fakes/testPhone';
+import { startSignedInPhone, updateWrite } from '../fakes/testPhone';
 import { countRequests, createQuarry, readCash } from './fixtures';
 
 async function prepareRejectedExpense(permissions) {
@@ -171,21 +171,67 @@ it('replaces a rejected delete when the record is deactivated instead', async ()
   expect(await phone.read(listCustomers)).toMatchObject([{ active: false, syncStatus: 'synced' }]);
 });
 
-it('keeps the date of a rejected rate change when a later rejected edit is fixed with it', async () => {
-  const { api, worker } = createQuarry();
-  const phone = await startSignedInPhone(api);
-  phone.goOffline();
-  await phone.updateRecord('worker', worker.id, { rate: 120_000, effectiveFrom: '2026-03-16' });
-  await phone.updateRecord('worker', worker.id, { name: 'Bobur A.' });
-  api.failAlways(/PATCH/, respondWithError('permission_denied'));
-  await phone.reconnect();
-  api.clearFailures();
+describe('an edit that follows a rejected edit of its record', () => {
+  async function prepareTwoEdits() {
+    const quarry = createQuarry();
+    const { id } = quarry.api.addRecord('entry', quarry.buildExpense());
+    const phone = await startSignedInPhone(quarry.api);
+    phone.goOffline();
+    await phone.updateRecord('entry', id, { amount: 300_000 });
+    await phone.updateRecord('entry', id, { amount: 400_000 });
+    quarry.api.failOnce(/PATCH/, respondWithError('period_closed'));
+    await phone.reconnect();
+    return { ...quarry, phone, id, changeId: phone.getQueue()[0].id };
+  }
 
-  await phone.updateRecord('worker', worker.id, { name: 'Bobur Aliyev' });
-  await phone.sync();
+  it('does not hide the reason of the rejection', async () => {
+    const { phone, id, changeId } = await prepareTwoEdits();
 
-  const { rateHistory } = api.state.records.worker.get(worker.id);
-  expect(rateHistory.at(-1)).toMatchObject({ effectiveFrom: '2026-03-16', rate: 120_000 });
+    expect(await phone.findEntry(id)).toMatchObject({ changeId, rejection: { code: 'period_closed' } });
+  });
+
+  it.each([
+    ['Retry', ({ phone, changeId }) => phone.getSession().retryChange(changeId)],
+    ['Discard', ({ phone, changeId }) => phone.getSession().discardChange(changeId)],
+    ['Fix', ({ phone, id }) => phone.updateRecord('entry', id, { note: 'Diesel' })],
+  ])('is not undone by %s of the rejected edit', async (_title, resolveRejection) => {
+    const context = await prepareTwoEdits();
+
+    await resolveRejection(context);
+    await context.phone.sync();
+
+    expect(context.listServerEntries()).toMatchObject([{ amount: 400_000 }]);
+  });
+});
+
+describe('a rejected part-paid sale', () => {
+  async function prepareRejectedSale() {
+    const { api, buildPartPaidSaleWrites } = createQuarry();
+    const phone = await startSignedInPhone(api);
+    const [saleWrite, paymentWrite] = buildPartPaidSaleWrites();
+    api.failOnce(/POST \/entries/, respondWithError('price_limit'));
+    await phone.save(saleWrite, paymentWrite);
+    await phone.sync();
+    return { phone, saleId: saleWrite.input.id, paymentId: paymentWrite.input.id };
+  }
+
+  it('leaves the received money in cash when it is discarded', async () => {
+    const { phone } = await prepareRejectedSale();
+
+    await phone.getSession().discardChange(phone.getQueue()[0].id);
+
+    expect(await readCash(phone)).toBe(1_200_000);
+  });
+
+  it('still refers to its payment after a fix and a restart', async () => {
+    const { phone, saleId, paymentId } = await prepareRejectedSale();
+    phone.goOffline();
+
+    await phone.updateRecord('entry', saleId, { price: 45_000 });
+    await phone.restart();
+
+    expect(phone.getQueue()).toMatchObject([{ partPaymentId: paymentId }]);
+  });
 });
 
 describe('the dependents of a rejected create', () => {
@@ -219,6 +265,16 @@ describe('the dependents of a rejected create', () => {
     await phone.sync();
 
     expect(listServerEntries()).toMatchObject([{ customerId: customer.id }]);
+  });
+
+  it('keep the later of two edits in one Save', async () => {
+    const { phone, saleId, changeId, listServerEntries } = await prepareRejectedCustomer();
+    await phone.save(updateWrite('entry', saleId, { qty: 30 }), updateWrite('entry', saleId, { qty: 40 }));
+
+    await phone.getSession().retryChange(changeId);
+    await phone.sync();
+
+    expect(listServerEntries()).toMatchObject([{ qty: 40 }]);
   });
 
   it('are listed for Discard and removed with it', async () => {

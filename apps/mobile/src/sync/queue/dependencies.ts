@@ -1,23 +1,38 @@
-import { getRequiredRecordIds, type QueuedChange, type QueueItem } from './queuedChange';
+import {
+  getRequiredRecordIds,
+  type QueuedChange,
+  type QueueItem,
+  type QueueItemStatus,
+} from './queuedChange';
 
-/** Adds the status to each of `changes`, which are in sequence order. */
+/** Copying every change after each write would dominate the time to save and to send a long queue. */
+const itemsByChange = new WeakMap<QueuedChange, QueueItem>();
+
+function toQueueItem(change: QueuedChange, status: QueueItemStatus): QueueItem {
+  const cachedItem = itemsByChange.get(change);
+  if (cachedItem?.status === status) return cachedItem;
+  const item = { ...change, status };
+  itemsByChange.set(change, item);
+  return item;
+}
+
+/** Adds the status to each of `changes`, which are in sequence order and are not mutated afterwards. */
 export function toQueueItems(changes: readonly QueuedChange[]): QueueItem[] {
   const rejectedCreateIds = new Set(
     changes
       .filter(({ action, rejection }) => action === 'create' && rejection)
       .map(({ record }) => record.id),
   );
-  // A later change must not overtake a waiting change of the same record, which would then overwrite it.
-  const waitingRecordIds = new Set<string>();
+  // A change must not overtake an earlier one of its record, whose Retry or Fix would then overwrite it.
+  const blockedRecordIds = new Set<string>();
   const isWaiting = (change: QueuedChange): boolean =>
-    waitingRecordIds.has(change.record.id) ||
-    getRequiredRecordIds(change).some((id) => rejectedCreateIds.has(id));
+    blockedRecordIds.has(change.record.id) ||
+    (rejectedCreateIds.size > 0 && getRequiredRecordIds(change).some((id) => rejectedCreateIds.has(id)));
 
   return changes.map((change) => {
-    if (change.rejection) return { ...change, status: 'rejected' };
-    if (rejectedCreateIds.size === 0 || !isWaiting(change)) return { ...change, status: 'pending' };
-    waitingRecordIds.add(change.record.id);
-    return { ...change, status: 'waiting' };
+    if (!change.rejection && !isWaiting(change)) return toQueueItem(change, 'pending');
+    blockedRecordIds.add(change.record.id);
+    return toQueueItem(change, change.rejection ? 'rejected' : 'waiting');
   });
 }
 

@@ -18,6 +18,8 @@ export interface ChangeDetails {
   baseVersion?: number;
   /** On an update that moves an entry to another date. */
   previousDate?: string;
+  /** On the create of a part-paid sale: the id of its payment, which is sent whatever happens to the sale. */
+  partPaymentId?: string;
 }
 
 export type QueuedChange = EntityRecord &
@@ -29,7 +31,7 @@ export type QueuedChange = EntityRecord &
     rejection?: Rejection;
   };
 
-/** A `waiting` change depends on a rejected create. Like a rejected one, it is in no total. */
+/** A `waiting` change depends on a rejected change. Like a rejected one, it is in no total. */
 export type QueueItemStatus = 'pending' | 'waiting' | 'rejected';
 export type QueueItem = QueuedChange & { status: QueueItemStatus };
 

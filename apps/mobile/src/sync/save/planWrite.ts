@@ -14,6 +14,7 @@ import type { StoredSave } from '../queue/queueFormat';
 import { getWritableFields } from '../requestBodies';
 import { getRecordRules } from './recordRules';
 import { NO_USAGE, type RuleContext } from './ruleContext';
+import { listWorkerEdits, PAY_TERM_FIELDS } from './workerEdits';
 import { getWriteRecordId, type CreateWrite, type UpdateWrite, type Write } from './writes';
 
 type PlannedChange = ChangeDetails & { record: AnyRecord };
@@ -29,17 +30,17 @@ function isRejectedCreate(row: RecordRow): boolean {
   return row.syncState?.isCounted === false;
 }
 
-function planCreate(write: CreateWrite, context: RuleContext): PlannedChange | null {
+function planCreate(write: CreateWrite, context: RuleContext): PlannedChange[] {
   const { row, member } = context;
   const record = getRecordRules(write.entity).createRecord(write.input, context);
-  if (!row) return { action: 'create', record };
+  if (!row) return [{ action: 'create', record }];
 
   // A double tap on Save repeats the same input.
   const fieldNames = listChangedFields(
     getWritableFields(row.record, member),
     getWritableFields(record, member),
   );
-  if (fieldNames.length === 0) return null;
+  if (fieldNames.length === 0) return [];
   throw new Error(`${write.entity} ${row.id} already exists with different ${fieldNames.join(', ')}`);
 }
 
@@ -56,58 +57,78 @@ function mergeIntoDraft(draft: AnyRecord, write: UpdateWrite, context: RuleConte
   return getWritableFields(mergedRecord, context.member);
 }
 
+function planEdit(
+  write: UpdateWrite,
+  before: AnyRecord,
+  changes: { effectiveFrom?: string },
+  context: RuleContext,
+): PlannedChange[] {
+  const record = getRecordRules(write.entity).updateRecord(before, changes, context);
+  // A record that the server has not accepted has version 0, which is no base.
+  const baseVersion = write.baseVersion || before.version || undefined;
+  if (isEntry(before)) {
+    const previousDate = isEntry(record) && record.date !== before.date ? before.date : undefined;
+    return [{ action: 'update', record, baseVersion, previousDate }];
+  }
+
+  const changedFields = listChangedFields(before, record);
+  if (changedFields.length === 0) return [];
+  if (!changedFields.includes('rateHistory'))
+    return [{ action: 'update', record, baseVersion, changedFields }];
+
+  // Pay terms travel as a pair, so that a rate never lands on a basis that another phone has set.
+  const payFields = [...new Set([...changedFields, ...PAY_TERM_FIELDS])];
+  const { effectiveFrom } = changes;
+  return [{ action: 'update', record, baseVersion, changedFields: payFields, effectiveFrom }];
+}
+
 function planUpdate(
   write: UpdateWrite,
   row: RecordRow,
   replacedItems: readonly QueueItem[],
   context: RuleContext,
-): PlannedChange | null {
-  const rules = getRecordRules(write.entity);
+): PlannedChange[] {
+  const { today } = context;
   const draft = row.syncState?.draft;
   const changes = draft ? mergeIntoDraft(draft, write, context) : write.changes;
-  if (isRejectedCreate(row)) return { action: 'create', record: rules.createRecord(changes, context) };
+  const edits =
+    write.entity === 'worker'
+      ? listWorkerEdits(changes, { typedDate: write.changes.effectiveFrom, today, replacedItems })
+      : [changes];
 
-  const before = row.record;
-  // A record that the server has not accepted has version 0, which is no base.
-  const baseVersion = write.baseVersion || before.version || undefined;
-  if (isEntry(before)) {
-    const record = rules.updateRecord(before, changes, context);
-    const previousDate = isEntry(record) && record.date !== before.date ? before.date : undefined;
-    return { action: 'update', record, baseVersion, previousDate };
+  const countedRecord = isRejectedCreate(row) ? null : row.record;
+  const plannedChanges: PlannedChange[] = [];
+  for (const edit of edits) {
+    const before = plannedChanges.at(-1)?.record ?? countedRecord;
+    if (before) plannedChanges.push(...planEdit(write, before, edit, context));
+    else
+      plannedChanges.push({
+        action: 'create',
+        record: getRecordRules(write.entity).createRecord(edit, context),
+      });
   }
-
-  const typedDate = write.entity === 'worker' ? write.changes.effectiveFrom : undefined;
-  const rejectedDate = replacedItems.flatMap((item) => item.effectiveFrom ?? []).at(-1);
-  const effectiveFrom = typedDate || rejectedDate || context.today;
-  const record = rules.updateRecord(before, { ...changes, effectiveFrom }, context);
-  const changedFields = listChangedFields(before, record);
-  if (changedFields.length === 0) return null;
-  if (!changedFields.includes('rateHistory')) return { action: 'update', record, baseVersion, changedFields };
-
-  // Pay terms travel as a pair, so that a rate never lands on a basis that another phone has set.
-  const payFields = [...new Set([...changedFields, 'payBasis', 'rate'])];
-  return { action: 'update', record, baseVersion, changedFields: payFields, effectiveFrom };
+  return plannedChanges;
 }
 
-function planDelete(row: RecordRow, items: readonly QueueItem[], context: RuleContext): PlannedChange | null {
+function planDelete(row: RecordRow, items: readonly QueueItem[], context: RuleContext): PlannedChange[] {
   const { entity, id } = row;
   if (isRejectedCreate(row)) {
     if (items.some((item) => item.record.id !== id && getRequiredRecordIds(item).includes(id))) {
       throw new RuleError('record_in_use', `${entity} ${id} is referenced by a queued entry`);
     }
     // The server does not have the record, so removing its create is the whole deletion.
-    return null;
+    return [];
   }
   const record = getRecordRules(entity).deleteRecord(row.record, context);
-  return row.record.deleted ? null : { action: 'delete', record };
+  return row.record.deleted ? [] : [{ action: 'delete', record }];
 }
 
-function planChange(
+function planChanges(
   write: Write,
   items: readonly QueueItem[],
   replacedItems: readonly QueueItem[],
   context: RuleContext,
-): PlannedChange | null {
+): PlannedChange[] {
   if (write.action === 'create') return planCreate(write, context);
   const { row } = context;
   if (row?.entity !== write.entity) {
@@ -131,19 +152,20 @@ function findReplacedItems(write: Write, items: readonly QueueItem[], { row }: R
  */
 export function planWrite(write: Write, items: readonly QueueItem[], context: RuleContext): StoredSave {
   const replacedItems = findReplacedItems(write, items, context);
-  const replacedChangeIds = replacedItems.map(({ id }) => id);
-  const plannedChange = planChange(write, items, replacedItems, context);
-  if (!plannedChange) return { changes: [], replacedChangeIds };
-
-  // A fixed create keeps its position, ahead of the changes that wait for it.
   const replacedCreate = replacedItems.find(({ action }) => action === 'create');
-  const sequence = replacedCreate?.sequence ?? (items.at(-1)?.sequence ?? 0) + 1;
-  const change = {
-    id: createUuid(),
-    sequence,
-    queuedAt: context.now,
-    entity: write.entity,
-    ...plannedChange,
-  };
-  return { changes: [change as QueuedChange], replacedChangeIds };
+  const nextSequence = (items.at(-1)?.sequence ?? 0) + 1;
+
+  const changes = planChanges(write, items, replacedItems, context).map((plannedChange, index) => {
+    const change = {
+      id: createUuid(),
+      sequence: nextSequence + index,
+      queuedAt: context.now,
+      entity: write.entity,
+      ...plannedChange,
+    } as QueuedChange;
+    if (change.action !== 'create' || !replacedCreate) return change;
+    // A fixed create keeps its position, ahead of the changes that wait for it.
+    return { ...change, sequence: replacedCreate.sequence, partPaymentId: replacedCreate.partPaymentId };
+  });
+  return { changes, replacedChangeIds: replacedItems.map(({ id }) => id) };
 }

@@ -1,4 +1,4 @@
-import { assertNoIssues, getDateInTimeZone, getEntryReferences } from '@toshdaftar/domain';
+import { assertNoIssues, getDateInTimeZone, getEntryReferences, type EntryKind } from '@toshdaftar/domain';
 
 import { listClosedPeriodIds } from '../../database/queries/periods';
 import { runInTransaction } from '../../database/replica';
@@ -40,6 +40,21 @@ function assertReferencesExist(change: QueuedChange, { referencedRows }: RuleCon
   assertNoIssues(unknownReferences.map(({ field }) => ({ field, reason: 'unknown_reference' })));
 }
 
+function replaceChange(save: StoredSave, newChange: QueuedChange): void {
+  save.changes = save.changes.map((change) => (change.id === newChange.id ? newChange : change));
+}
+
+/** A part-paid sale is one Save that creates a sale and a payment. */
+function linkPartPayment(save: StoredSave): void {
+  const findCreate = (kind: EntryKind): QueuedChange | undefined =>
+    save.changes.find(
+      ({ entity, action, record }) => entity === 'entry' && action === 'create' && record.kind === kind,
+    );
+  const sale = findCreate('sale');
+  const payment = findCreate('payment_in');
+  if (sale && payment) replaceChange(save, { ...sale, partPaymentId: payment.record.id });
+}
+
 /** Judges each write and applies it to the replica, so that the next one can refer to it. */
 async function applyWrites(
   { database, queue }: LocalStores,
@@ -78,10 +93,11 @@ async function applyWrites(
       stockShortage ??= shortage;
       if (change.record.negativeStock === (shortage !== null)) continue;
       // The server sets the flag too. Setting it here shows it while the sale is pending.
-      change.record = { ...change.record, negativeStock: shortage !== null };
+      replaceChange(save, { ...change, record: { ...change.record, negativeStock: shortage !== null } });
       await applySave(write);
     }
   }
+  if (writes.every(({ action }) => action === 'create')) linkPartPayment(save);
   return { save, stockShortage };
 }
 
