@@ -18,30 +18,27 @@ interface PlatformSelectProps {
   options: readonly Option<unknown>[];
   selectedIndex: number;
   onSelectIndex: (index: number) => void;
-  hasError: boolean;
   isDisabled?: boolean;
+  /** Draws the current choice. It gets no `onPress` where the native control takes the touch. */
+  renderAnchor: (onPress?: () => void) => ReactElement;
 }
 
 /** iOS draws the picker as a wheel, which belongs in a sheet. */
-function WheelSelect({
-  options,
-  selectedIndex,
-  onSelectIndex,
-  ...boxProps
-}: PlatformSelectProps): ReactElement {
+function WheelSelect(props: PlatformSelectProps): ReactElement {
+  const { options, selectedIndex, onSelectIndex, renderAnchor } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { openSheet, sheetProps } = useSheet();
   return (
     <>
-      <SelectBox {...boxProps} value={options[selectedIndex]?.label} onPress={openSheet} />
+      {renderAnchor(openSheet)}
       <BottomSheet
         {...sheetProps}
-        title={boxProps.label}
+        title={props.label}
         footer={<Button label={t('common.done')} onPress={sheetProps.onClose} />}
       >
         <Picker
-          accessibilityLabel={boxProps.label}
+          accessibilityLabel={props.label}
           selectedValue={selectedIndex}
           onValueChange={(_, index) => onSelectIndex(index)}
           itemStyle={styles.wheelItem}
@@ -56,22 +53,16 @@ function WheelSelect({
 }
 
 /** The native drop-down cannot take the app's font, so it lies invisibly over a styled box. */
-function DropDownSelect({
-  options,
-  selectedIndex,
-  onSelectIndex,
-  ...boxProps
-}: PlatformSelectProps): ReactElement {
+function DropDownSelect(props: PlatformSelectProps): ReactElement {
+  const { options, selectedIndex, onSelectIndex, renderAnchor } = props;
   const styles = useStyles();
   return (
     <View>
-      <View aria-hidden>
-        <SelectBox {...boxProps} value={options[selectedIndex]?.label} />
-      </View>
+      <View aria-hidden>{renderAnchor()}</View>
       <Picker
         mode="dropdown"
-        accessibilityLabel={boxProps.label}
-        enabled={!boxProps.isDisabled}
+        accessibilityLabel={props.label}
+        enabled={!props.isDisabled}
         selectedValue={selectedIndex}
         onValueChange={(_, index) => onSelectIndex(index)}
         style={styles.dropDown}
@@ -84,7 +75,7 @@ function DropDownSelect({
   );
 }
 
-const PlatformSelect = Platform.OS === 'ios' ? WheelSelect : DropDownSelect;
+export const PlatformSelect = Platform.OS === 'ios' ? WheelSelect : DropDownSelect;
 
 /** The phone's own picker, for a unit, pay basis or division. One option must match the form's value. */
 export function SelectField<Values extends FieldValues, Fields, Value extends string | null>(
@@ -92,6 +83,7 @@ export function SelectField<Values extends FieldValues, Fields, Value extends st
 ): ReactElement {
   const { name, label, hint, options, isDisabled } = props;
   const { value, error, selectValue } = useChoice(props);
+  const selectedIndex = options.findIndex((option) => option.value === value);
   const selectIndex = (index: number): void => {
     const option = options[index];
     if (option) selectValue(option.value);
@@ -101,10 +93,18 @@ export function SelectField<Values extends FieldValues, Fields, Value extends st
       <PlatformSelect
         label={label}
         options={options}
-        selectedIndex={options.findIndex((option) => option.value === value)}
+        selectedIndex={selectedIndex}
         onSelectIndex={selectIndex}
-        hasError={error !== undefined}
         isDisabled={isDisabled}
+        renderAnchor={(onPress) => (
+          <SelectBox
+            label={label}
+            value={options[selectedIndex]?.label}
+            hasError={error !== undefined}
+            isDisabled={isDisabled}
+            onPress={onPress}
+          />
+        )}
       />
     </Field>
   );

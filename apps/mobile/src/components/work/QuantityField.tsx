@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { NumberField } from '../forms/NumberField';
-import { UnitButton } from './UnitButton';
+import { UnitSelect } from './UnitSelect';
 import { useChosenProduct } from './useChosenProduct';
 import { discardTypedTonnes, getProductValues, setProductValues, type WorkFormProps } from './workForm';
 
@@ -32,7 +32,7 @@ export function QuantityField({ form, data, label, hint }: QuantityFieldProps): 
       inputMode={chosen?.unit === 'bag' ? 'numeric' : 'decimal'}
       suffix={chosen && units.length === 1 ? getUnitSymbol(chosen.unit) : undefined}
       trailingButton={
-        chosen && units.length > 1 && <UnitButton units={units} value={chosen.unit} onChange={selectUnit} />
+        chosen && units.length > 1 && <UnitSelect units={units} value={chosen.unit} onChange={selectUnit} />
       }
       onChangeText={() => discardTypedTonnes(form)}
     />

@@ -14,7 +14,7 @@ import { TextField } from '../../components/forms/TextField';
 import { setFormValue } from '../../components/forms/useAppForm';
 import { Stack } from '../../components/layout/Stack';
 import { getSelectableRecords } from '../../components/records/selectableRecords';
-import { UnitButton } from '../../components/work/UnitButton';
+import { UnitSelect } from '../../components/work/UnitSelect';
 import { useStockText } from '../../components/work/useStockText';
 import { useProducts, type ProductWithStock } from '../../hooks/data/useProducts';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -61,7 +61,7 @@ function AdjustmentQuantityField({ form }: { form: AdjustmentForm }): ReactEleme
       name="qty"
       label={t(mode === 'count' ? 'products.adjustment.countedStock' : 'terms.fields.quantity')}
       suffix={units.length === 1 ? getUnitSymbol(unit) : undefined}
-      trailingButton={units.length > 1 && <UnitButton units={units} value={unit} onChange={selectUnit} />}
+      trailingButton={units.length > 1 && <UnitSelect units={units} value={unit} onChange={selectUnit} />}
     />
   );
 }
