@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 
 import { buildError, generateCredentials } from '../support/apiClient';
 import { it } from '../support/fixtures';
+import { raceRequests } from '../support/raceRequests';
 import { addBusiness } from '../support/testServer';
 
 describe('POST /staff', () => {
@@ -100,5 +101,21 @@ describe('PATCH /staff/:uid', () => {
       name: 'Akmal',
       role: 'owner',
     });
+  });
+});
+
+describe('a write that is authenticated before a change to its member commits', () => {
+  it.for([
+    ['disabled', { active: false }],
+    ['permission_denied', { permissions: { quarry: { view: true } } }],
+  ])('is refused with %s', async ([code, changes], { database, owner, foreman, books }) => {
+    const responses = await raceRequests(
+      database,
+      owner,
+      () => owner.patch(`/staff/${foreman.member.uid}`, changes),
+      () => foreman.post('/entries', books.buildExpense()),
+    );
+
+    expect(responses).toMatchObject([{ status: 200 }, buildError(403, code)]);
   });
 });

@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 
 import { buildError, getLogItems } from '../support/apiClient';
 import { it } from '../support/fixtures';
+import { raceRequests } from '../support/raceRequests';
 
 const CLOSE_PATH = '/periods/quarry_2026-03/close';
 const REOPEN_PATH = '/periods/quarry_2026-03/reopen';
@@ -150,23 +151,25 @@ describe('a closed period allows', () => {
 });
 
 describe('a write that races with Close', () => {
-  /** Has both requests in progress at once, and lets them take the business's lock in the given order. */
-  async function raceRequests(database, owner, sendFirst, sendSecond) {
-    const releaseLock = await database.lockBusiness(owner.member.businessId);
-    const firstResponse = sendFirst();
-    await database.waitForBlockedWrites(1);
-    const secondResponse = sendSecond();
-    await database.waitForBlockedWrites(2);
-    await releaseLock();
-    return Promise.all([firstResponse, secondResponse]);
-  }
-
   it('is refused if Close is first', async ({ database, owner, books }) => {
     const responses = await raceRequests(
       database,
       owner,
       () => owner.post(CLOSE_PATH),
       () => owner.post('/entries', books.buildExpense()),
+    );
+
+    expect(responses).toMatchObject([{ status: 200 }, PERIOD_CLOSED]);
+  });
+
+  it('is refused if it is a back-dated rate and Close is first', async ({ database, owner, books }) => {
+    await owner.create('/entries', books.buildAttendance());
+
+    const responses = await raceRequests(
+      database,
+      owner,
+      () => owner.post(CLOSE_PATH),
+      () => owner.patch(`/workers/${books.worker.id}`, { rate: 120_000, effectiveFrom: '2026-03-01' }),
     );
 
     expect(responses).toMatchObject([{ status: 200 }, PERIOD_CLOSED]);

@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { findCredentials, setPasswordHash } from '../../repositories/credentials';
 import { runWrite } from '../writes/runWrite';
+import { assertActive } from './access';
 import { hashPassword, verifyPassword, type PasswordAttempt } from './passwords';
 import { signToken, verifyToken } from './tokens';
 
@@ -15,10 +16,6 @@ export interface Session {
 
 function createSession(dependencies: Dependencies, member: Member, tokenStamp: string): Session {
   return { token: signToken(dependencies, { uid: member.uid, role: member.role, tokenStamp }), member };
-}
-
-function assertActive(member: Member): void {
-  if (!member.active) throw new ApiError('disabled', `member ${member.uid} is disabled`);
 }
 
 /** Returns the member as stored now, unless they were disabled or their tokens were revoked. */

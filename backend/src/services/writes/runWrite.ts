@@ -7,6 +7,7 @@ import type { CoreDependencies } from '../../dependencies';
 import { lockBusiness } from '../../repositories/businesses';
 import { appendLogItems } from '../../repositories/logItems';
 import { upsertRecord } from '../../repositories/upsertRecord';
+import { reloadMember } from '../members/access';
 import { formatVersion, getNextVersion } from './versions';
 
 export interface RecordChange<Entity extends RecordEntity> {
@@ -60,13 +61,15 @@ function createLogItem(change: RecordChange<RecordEntity>, member: Member): LogI
  */
 export async function runWrite<Result>(
   { database, clock, logger }: CoreDependencies,
-  member: Member,
+  caller: Member,
   callback: (write: Write) => Promise<Result>,
 ): Promise<Result> {
   const logItems: LogItemRow[] = [];
 
   const committedResult = await runInTransaction(database, async (transaction) => {
-    const { business, lastVersion } = await lockBusiness(transaction, member.businessId);
+    const { business, lastVersion } = await lockBusiness(transaction, caller.businessId);
+    // The owner may have disabled the caller or revoked a grant while this write waited for the lock.
+    const member = await reloadMember(transaction, caller);
     const firstVersion = getNextVersion(lastVersion, clock.now());
 
     const result = await callback({
