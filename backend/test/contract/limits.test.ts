@@ -111,6 +111,14 @@ describe('the balance limit', () => {
     expect(await owner.post('/entries', books.buildPayment({ amount: 1e12 }))).toMatchObject(LIMIT_EXCEEDED);
   });
 
+  it('does not reveal the balance to a member who may not see it', async ({ owner, foreman, books }) => {
+    await createPayments(owner, books, Array(9).fill(1e12));
+
+    const { body } = await foreman.post('/entries', books.buildPayment({ amount: 1e12 }));
+
+    expect(body.message).toBe(`balance of ${books.cash.id} would be outside ±10000000000000`);
+  });
+
   it('refuses an opening figure that takes a balance past 10¹³', async ({ owner, books }) => {
     await createPayments(owner, books, [...Array(9).fill(1e12), 1]);
 

@@ -45,9 +45,10 @@ export function summarizeDebts(amounts: readonly number[]): DebtSummary {
   };
 }
 
+/** The message omits `balance`, because the member who makes the write may not be allowed to see it. */
 export function assertBalanceWithinLimit(balance: number, subjectId: string): void {
   if (Math.abs(balance) > MAX_BALANCE) {
-    throw new RuleError('limit_exceeded', `balance ${balance} of ${subjectId} is outside ±${MAX_BALANCE}`);
+    throw new RuleError('limit_exceeded', `balance of ${subjectId} would be outside ±${MAX_BALANCE}`);
   }
 }
 
