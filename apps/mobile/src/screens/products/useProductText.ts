@@ -1,6 +1,7 @@
-import { convertQuantity, getStockUnit, type PriceRange, type Product, type Unit } from '@toshdaftar/domain';
+import { convertQuantity, getStockUnit, type Product, type Unit } from '@toshdaftar/domain';
 import { useTranslation } from 'react-i18next';
 
+import { usePriceRangeText } from '../../components/work/usePriceRangeText';
 import type { ProductWithStock } from '../../hooks/data/useProducts';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -15,7 +16,8 @@ interface ProductText {
 
 export function useProductText(): ProductText {
   const { t } = useTranslation();
-  const { formatAmount, formatQuantity, getUnitSymbol } = useFormatters();
+  const { formatQuantity, getUnitSymbol } = useFormatters();
+  const describePriceRange = usePriceRangeText();
 
   const describeStockIn = (product: ProductWithStock, unit?: Unit): string | undefined => {
     const stockUnit = getStockUnit(product);
@@ -23,12 +25,6 @@ export function useProductText(): ProductText {
     return unit
       ? formatQuantity(convertQuantity(product.stock, stockUnit, unit, product), unit)
       : formatQuantity(product.stock, stockUnit);
-  };
-
-  const describePriceRange = ({ minPrice, maxPrice }: PriceRange): string | undefined => {
-    if (minPrice !== null && maxPrice !== null) return `${formatAmount(minPrice)}–${formatAmount(maxPrice)}`;
-    if (minPrice !== null) return t('products.priceFrom', { price: formatAmount(minPrice) });
-    return maxPrice === null ? undefined : t('products.priceUpTo', { price: formatAmount(maxPrice) });
   };
 
   return {

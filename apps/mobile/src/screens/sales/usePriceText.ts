@@ -2,6 +2,7 @@ import { findPriceViolation, getPriceRange, type EntryFields, type Unit } from '
 import { useTranslation } from 'react-i18next';
 
 import type { ChosenProduct } from '../../components/work/useChosenProduct';
+import { usePriceRangeText } from '../../components/work/usePriceRangeText';
 import { useFormatters } from '../../hooks/useFormatters';
 
 interface PriceText {
@@ -16,19 +17,14 @@ interface PriceText {
 export function usePriceText(): PriceText {
   const { t } = useTranslation();
   const { formatAmount, getUnitSymbol } = useFormatters();
+  const describePriceRange = usePriceRangeText();
 
   const formatUnitPrice = (price: number, unit: Unit): string =>
     t('entries.pricePerUnit', { price: formatAmount(price), unit: getUnitSymbol(unit) });
 
   return {
     formatUnitPrice,
-    describeRange: ({ product, unit, factors }) => {
-      const { minPrice, maxPrice } = getPriceRange(product, unit, factors);
-      if (minPrice !== null && maxPrice !== null)
-        return `${formatAmount(minPrice)} – ${formatAmount(maxPrice)}`;
-      if (minPrice !== null) return t('sales.priceFrom', { price: formatAmount(minPrice) });
-      return maxPrice === null ? undefined : t('sales.priceUpTo', { price: formatAmount(maxPrice) });
-    },
+    describeRange: ({ product, unit, factors }) => describePriceRange(getPriceRange(product, unit, factors)),
     describeViolation: (sale, { product, unit, factors }) => {
       const violation = findPriceViolation(sale, product);
       const { minPrice, maxPrice } = getPriceRange(product, unit, factors);
