@@ -10,7 +10,7 @@ import { Touchable } from '../basics/Touchable';
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
-  /** A line under the subtitle. It is never truncated. */
+  /** A line under both the texts and the figures. It is never truncated. */
   footnote?: string;
   /** How many lines the title and the subtitle may each take before they are truncated. */
   lineCount?: number;
@@ -47,31 +47,35 @@ export function ListRow(props: ListRowProps): ReactElement {
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <AppText variant="strong" numberOfLines={lineCount}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="secondary" numberOfLines={lineCount}>
-            {subtitle}
-          </AppText>
-        )}
+        <View style={styles.columns}>
+          <View style={styles.texts}>
+            <AppText variant="strong" numberOfLines={lineCount}>
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="secondary" numberOfLines={lineCount}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {hasFigures && (
+            <View style={styles.figures}>
+              {Boolean(value) && (
+                <AppText
+                  variant="amount"
+                  tone={props.isValueExcluded ? 'textSecondary' : props.valueTone}
+                  style={props.isValueExcluded && styles.excluded}
+                >
+                  {value}
+                </AppText>
+              )}
+              {Boolean(caption) && <AppText variant="secondary">{caption}</AppText>}
+              {badge}
+            </View>
+          )}
+        </View>
         {Boolean(props.footnote) && <AppText variant="secondary">{props.footnote}</AppText>}
       </View>
-      {hasFigures && (
-        <View style={styles.figures}>
-          {Boolean(value) && (
-            <AppText
-              variant="amount"
-              tone={props.isValueExcluded ? 'textSecondary' : props.valueTone}
-              style={props.isValueExcluded && styles.excluded}
-            >
-              {value}
-            </AppText>
-          )}
-          {Boolean(caption) && <AppText variant="secondary">{caption}</AppText>}
-          {badge}
-        </View>
-      )}
       {accessory ?? (onPress && !hasFigures && <Icon name="chevron-forward" size={16} />)}
     </>
   );
@@ -98,6 +102,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
   figures: { alignItems: 'flex-end' },
   excluded: { textDecorationLine: 'line-through' },
