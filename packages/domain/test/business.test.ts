@@ -22,6 +22,11 @@ describe('business settings', () => {
     ['currency', ' usd ', 'USD'],
     ['telegramChatId', '−100 123', '-100123'],
     ['telegramChatId', '@tosh_report', '@tosh_report'],
+    ['telegramChatId', 'https://web.telegram.org/a/#-1001234567890', '-1001234567890'],
+    ['telegramChatId', 'web.telegram.org/a/#-1001234567890_7', '-1001234567890'],
+    ['telegramChatId', 'https://t.me/c/1234567890/56', '-1001234567890'],
+    ['telegramChatId', 'https://t.me/c/1234567890/7/56?single', '-1001234567890'],
+    ['telegramChatId', 'https://t.me/tosh_report/56', '@tosh_report'],
     ['telegramChatId', '', null],
     ['defaultRates', { daily: '150 000', trip: '' }, { daily: 150_000, trip: null }],
   ])('reads %s %j as %j', (field, value, expected) => {
@@ -35,6 +40,8 @@ describe('business settings', () => {
     ['divisions', [], 'division_required'],
     ['divisions', ['quarry', 'quarry'], 'duplicate_items'],
     ['timeZone', 'Tashkent', 'invalid_time_zone'],
+    ['telegramChatId', 'https://t.me/+AbCdEf123', 'invalid_chat_id'],
+    ['telegramChatId', 'https://web.telegram.org/k/#-1234567890', 'invalid_chat_id'],
     ['telegramChatId', 't.me/tosh', 'invalid_chat_id'],
   ])('reports %s %j as %s', (field, value, reason) => {
     expect(captureIssues(() => editBusiness({ [field]: value }))).toEqual({ [field]: reason });

@@ -4,6 +4,7 @@ import { assertOwner, type MemberAccess } from '../access/permissions';
 import { applyChanges } from '../collections';
 import { FieldValidationError } from '../errors';
 import type { Business, BusinessFields } from '../model/business';
+import { isTelegramChatId, normalizeTelegramChatId } from '../text/telegramChatId';
 import { isTimeZone } from '../timeZones';
 import { positiveMoneySchema } from '../validation/numberSchemas';
 import { createNestedSchema, createRule, parseFields } from '../validation/parseFields';
@@ -18,10 +19,6 @@ import {
 
 export type BusinessChanges = Partial<BusinessFields>;
 
-const TELEGRAM_CHAT_ID = /^(-?\d{1,16}|@[A-Za-z]\w{3,31})$/;
-
-const castChatId = createTextTransform((text) => text.replace(/\s/g, '').replace(/^[−–—]/, '-'));
-
 const defaultRateSchema = positiveMoneySchema.nullable();
 
 const businessChangesSchema: ObjectSchema<BusinessChanges> = object({
@@ -32,8 +29,8 @@ const businessChangesSchema: ObjectSchema<BusinessChanges> = object({
   divisions: divisionListSchema.test(createRule('division_required', (divisions) => divisions.length > 0)),
   timeZone: textSchema.test(createRule('invalid_time_zone', isTimeZone)),
   telegramChatId: textSchema
-    .transform(castChatId)
-    .test(createRule('invalid_chat_id', (chatId) => TELEGRAM_CHAT_ID.test(chatId)))
+    .transform(createTextTransform(normalizeTelegramChatId))
+    .test(createRule('invalid_chat_id', isTelegramChatId))
     .nullable(),
   defaultRates: createNestedSchema(
     object({

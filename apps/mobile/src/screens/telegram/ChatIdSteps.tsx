@@ -6,7 +6,7 @@ import { AppText } from '../../components/basics/AppText';
 import { Card } from '../../components/layout/Card';
 import { createThemedStyles, getTint, RADII, SPACING } from '../../theme';
 
-const STEPS = ['addBot', 'findId', 'sendTest'] as const;
+const STEPS = ['addBot', 'copyLink', 'copyAddress', 'sendTest'] as const;
 
 export function ChatIdSteps(): ReactElement {
   const { t } = useTranslation();

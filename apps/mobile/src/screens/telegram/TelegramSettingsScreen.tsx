@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { useAppForm, type AppForm } from '../../components/forms/useAppForm';
+import { setFormValue, useAppForm, type AppForm } from '../../components/forms/useAppForm';
 import { Notice } from '../../components/states/Notice';
 import type { ApiSchemas } from '../../hooks/data/useApi';
 import { useSession } from '../../hooks/data/useSession';
@@ -39,6 +39,8 @@ function ConnectionTest({ form }: { form: TelegramForm }): ReactElement {
 
   const sendTest = form.handleSubmit(({ telegramChatId = null }) => {
     Keyboard.dismiss();
+    // A pasted link gives way to its id, which may be the saved one.
+    setFormValue(form, 'telegramChatId', telegramChatId ?? '');
     test.mutate(telegramChatId);
   });
 
