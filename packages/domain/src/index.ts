@@ -68,3 +68,4 @@ export * from './entries/entryPreview';
 export * from './entries/salePayments';
 export * from './reports/divisionTotals';
 export * from './wages/entryEarnings';
+export * from './ledgers/balanceWithoutEntry';

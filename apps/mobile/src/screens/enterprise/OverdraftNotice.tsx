@@ -1,4 +1,4 @@
-import { MONEY_DECIMAL_COUNT, sumMoney } from '@toshdaftar/domain';
+import { calculateBalanceWithoutEntry, MONEY_DECIMAL_COUNT, sumMoney } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,8 @@ interface OverdraftNoticeProps<Values extends FieldValues, Fields> extends Pick<
   /** The account that pays the amount typed into the field `name`. */
   accountId: string | null;
   entryId: string;
+  /** What another entry of the same Save takes from the account. */
+  additionalAmount?: number;
 }
 
 /** Warns that a payout takes its account below zero. It does not block, since a receipt may be entered later. */
@@ -25,15 +27,15 @@ export function OverdraftNotice<Values extends FieldValues, Fields>(
 ): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const amount = useTypedNumber(props, MONEY_DECIMAL_COUNT);
+  const amount = sumMoney([useTypedNumber(props, MONEY_DECIMAL_COUNT) ?? 0, props.additionalAmount ?? 0]);
   const account = useAccount(props.accountId).data;
   const storedEntry = useEntry(props.entryId).data;
-  if (!amount || !account || account.balance === null) return null;
+  if (amount === 0 || !account || account.balance === null) return null;
 
-  // The balance already has the stored version of an edited entry subtracted.
-  const storedAmount =
-    storedEntry?.isCounted && storedEntry.accountId === account.id ? storedEntry.amount : 0;
-  const balanceAfter = sumMoney([account.balance, storedAmount, -amount]);
+  const balanceBefore = storedEntry?.isCounted
+    ? calculateBalanceWithoutEntry(account.balance, storedEntry, { ledger: 'account', id: account.id })
+    : account.balance;
+  const balanceAfter = sumMoney([balanceBefore, -amount]);
   if (balanceAfter >= 0) return null;
   return (
     <Notice
