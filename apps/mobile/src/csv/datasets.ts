@@ -1,6 +1,7 @@
 import {
   canExportFinances,
   getGrantedDivisions,
+  hasGrant,
   hasRecordGrant,
   isOwner,
   MASTER_ENTITIES,
@@ -12,6 +13,9 @@ import type { TFunction } from 'i18next';
 
 const DATASETS = [...MASTER_ENTITIES, 'entry', 'report', 'changeLog'] as const;
 export type Dataset = (typeof DATASETS)[number];
+
+/** Every export grant allows it. */
+export const DEFAULT_DATASET: Dataset = 'customer';
 
 /** What to export. A dataset ignores the filters that it does not have. */
 export interface ExportSelection {
@@ -39,6 +43,16 @@ function canExportDataset(member: MemberAccess, dataset: Dataset): boolean {
 
 export function listExportableDatasets(member: MemberAccess): Dataset[] {
   return DATASETS.filter((dataset) => canExportDataset(member, dataset));
+}
+
+/** Replaces a dataset or a division whose grant `member` has lost since choosing it. */
+export function restrictToGrants(selection: ExportSelection, member: MemberAccess): ExportSelection {
+  const { dataset, division } = selection;
+  return {
+    ...selection,
+    dataset: canExportDataset(member, dataset) ? dataset : DEFAULT_DATASET,
+    division: division && hasGrant(member, division, 'export') ? division : null,
+  };
 }
 
 export function hasDateRange(dataset: Dataset): boolean {

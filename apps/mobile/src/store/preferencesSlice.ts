@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { CsvFormat } from '../csv/encodeCsv';
+
 export const LANGUAGES = ['uz', 'ru', 'en'] as const;
 export const THEME_PREFERENCES = ['dark', 'light', 'system'] as const;
 
@@ -10,9 +12,10 @@ export interface Preferences {
   /** `null` follows the phone's language. */
   language: Language | null;
   theme: ThemePreference;
+  csvFormat: CsvFormat;
 }
 
-export const DEFAULT_PREFERENCES: Preferences = { language: null, theme: 'dark' };
+export const DEFAULT_PREFERENCES: Preferences = { language: null, theme: 'dark', csvFormat: 'standard' };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createPhone,
   openFromMore,
+  restartApp,
   returnToForeground,
   setOnline,
   startSignedIn,
@@ -73,6 +74,17 @@ describe('the export screen', () => {
     });
   });
 
+  it('remembers the format after a restart', async () => {
+    phone.api.addRecord('customer');
+    await openExport();
+    await tap('For Excel');
+
+    await restartApp(phone);
+    await openFromMore('Export to CSV');
+
+    expect((await exportFile()).text).toContain('Customer;Phone number;');
+  });
+
   it('exports the entries of the chosen division and period without a connection', async () => {
     phone.api.addWorkedMonth();
     await openExport();
@@ -102,6 +114,22 @@ describe('the export screen', () => {
 
     expect(await screen.findAllByText(/^(Customers|Products|Entries)$/)).toHaveLength(3);
     expect(screen.queryAllByText(/^(Workers|Accounts|Loans|Monthly report|Change log)$/)).toHaveLength(0);
+  });
+
+  it.each([
+    { chipLabels: ['Loans'], expectedFileName: 'Customers_2026-04-15.csv' },
+    { chipLabels: ['Entries', 'Enterprise'], expectedFileName: 'Entries_2026-04-01_2026-04-15.csv' },
+  ])('drops the choice $chipLabels when its grant is revoked', async ({ chipLabels, expectedFileName }) => {
+    const member = phone.api.addStaff({ quarry: { export: true }, enterprise: { export: true } });
+    await openExport(member);
+    for (const chipLabel of chipLabels) await tap(chipLabel);
+
+    phone.api.updateMember(member.uid, {
+      permissions: { quarry: { export: true }, enterprise: { view: true } },
+    });
+    await returnToForeground(phone);
+
+    expect(await screen.findByText(expectedFileName)).toBeOnTheScreen();
   });
 
   it('says so instead of sharing an empty file', async () => {

@@ -166,5 +166,5 @@ it('keeps a stored preference when another is set after a failed read', async ()
   setPreference(phone.storage, phone.runtime.store, 'theme', 'light');
   await phone.restart();
 
-  expect(phone.getState().preferences).toEqual({ language: 'uz', theme: 'light' });
+  expect(phone.getState().preferences).toEqual({ language: 'uz', theme: 'light', csvFormat: 'standard' });
 });

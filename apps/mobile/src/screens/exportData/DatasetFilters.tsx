@@ -1,15 +1,13 @@
-import { addMonths, getGrantedDivisions, getMonth, MIN_DATE } from '@toshdaftar/domain';
+import { getGrantedDivisions } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Field } from '../../components/forms/Field';
 import { Card } from '../../components/layout/Card';
-import { PeriodStepper } from '../../components/pickers/PeriodStepper';
+import { MonthStepper } from '../../components/pickers/MonthStepper';
 import { hasDateRange, type ExportSelection } from '../../csv/datasets';
 import { useSession } from '../../hooks/data/useSession';
-import { useToday } from '../../hooks/data/useToday';
-import { useFormatters } from '../../hooks/useFormatters';
 import { RADII, SPACING } from '../../theme';
 import { ChipChoice } from './ChipChoice';
 import { PeriodFilter } from './PeriodFilter';
@@ -36,19 +34,12 @@ function DivisionFilter({ selection, onChange }: FilterProps): ReactElement {
   );
 }
 
-function MonthFilter({ selection: { month }, onChange }: FilterProps): ReactElement {
+function MonthFilter({ selection, onChange }: FilterProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
-  const currentMonth = getMonth(useToday());
   return (
     <Field name="month" label={t('exportData.month')}>
       <Card style={styles.stepper}>
-        <PeriodStepper
-          label={formatMonth(month)}
-          hasPrevious={month > getMonth(MIN_DATE)}
-          hasNext={month < currentMonth}
-          onStep={(direction) => onChange({ month: addMonths(month, direction) })}
-        />
+        <MonthStepper month={selection.month} onMonthChange={(month) => onChange({ month })} />
       </Card>
     </Field>
   );

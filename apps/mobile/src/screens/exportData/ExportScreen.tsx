@@ -9,9 +9,16 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Stack } from '../../components/layout/Stack';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Notice } from '../../components/states/Notice';
-import { listExportableDatasets, type Dataset, type ExportSelection } from '../../csv/datasets';
-import { CSV_FORMATS, type CsvFormat } from '../../csv/encodeCsv';
+import {
+  DEFAULT_DATASET,
+  listExportableDatasets,
+  restrictToGrants,
+  type Dataset,
+  type ExportSelection,
+} from '../../csv/datasets';
+import { CSV_FORMATS } from '../../csv/encodeCsv';
 import { useCsvExport } from '../../hooks/data/useCsvExport';
+import { usePreferences } from '../../hooks/data/usePreferences';
 import { useSession } from '../../hooks/data/useSession';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useToday } from '../../hooks/data/useToday';
@@ -21,9 +28,6 @@ import { DatasetFilters } from './DatasetFilters';
 import { ExportFooter } from './ExportFooter';
 import { FilePreview } from './FilePreview';
 import { getMonthToDateRange } from './PeriodFilter';
-
-/** Every export grant allows it. */
-const DEFAULT_DATASET: Dataset = 'customer';
 
 interface ExportFormProps {
   datasets: readonly Dataset[];
@@ -35,19 +39,21 @@ function ExportForm({ datasets, initialSelection }: ExportFormProps): ReactEleme
   const today = useToday();
   const { rejectedCount } = useSyncStatus();
   const { state, startExport, cancelExport } = useCsvExport();
-  const [format, setFormat] = useState<CsvFormat>('standard');
-  const [selection, setSelection] = useState<ExportSelection>({
+  const { member } = useSession();
+  const { csvFormat: format, setCsvFormat } = usePreferences();
+  const [requestedSelection, setRequestedSelection] = useState<ExportSelection>({
     dataset: DEFAULT_DATASET,
     division: null,
     range: getMonthToDateRange(today),
     month: getMonth(today),
     ...initialSelection,
   });
+  const selection = restrictToGrants(requestedSelection, member);
   const isChangeLog = selection.dataset === 'changeLog';
 
   const changeSelection = (changes: Partial<ExportSelection>): void => {
     cancelExport();
-    setSelection({ ...selection, ...changes });
+    setRequestedSelection({ ...selection, ...changes });
   };
 
   return (
@@ -66,7 +72,7 @@ function ExportForm({ datasets, initialSelection }: ExportFormProps): ReactEleme
               label={t('exportData.format')}
               options={CSV_FORMATS.map((value) => ({ value, label: t(`exportData.formats.${value}.title`) }))}
               value={format}
-              onChange={setFormat}
+              onChange={setCsvFormat}
             />
           </Field>
           <FilePreview selection={selection} />
