@@ -13,11 +13,13 @@ interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
   icon?: IconName;
+  /** A label with an amount wraps instead of being truncated. */
+  hasAmount?: boolean;
   'aria-label'?: string;
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const { label, onPress, role = 'radio', isSelected = false, icon } = props;
+  const { label, onPress, role = 'radio', isSelected = false, icon, hasAmount } = props;
   const styles = useStyles();
   const tone = isSelected ? 'onAccent' : 'textPrimary';
   const shownIcon = role === 'checkbox' && isSelected ? 'checkmark' : icon;
@@ -27,10 +29,10 @@ export function Chip(props: ChipProps): ReactElement {
       aria-label={props['aria-label'] ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, hasAmount && styles.wide, isSelected && styles.selected]}
     >
       {shownIcon && <Icon name={shownIcon} tone={tone} size={16} />}
-      <AppText variant="control" tone={tone} numberOfLines={1} style={styles.label}>
+      <AppText variant="control" tone={tone} numberOfLines={hasAmount ? undefined : 1} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -71,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wide: { maxWidth: '100%' },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -17,6 +17,7 @@ export function AmountChip({ label, amount, onSelect }: AmountChipProps): ReactE
   return (
     <ChipGroup>
       <Chip
+        hasAmount
         role="button"
         label={`${label}: ${formatAmount(amount)}`}
         onPress={() => onSelect(formatNumberInput(amount))}

@@ -88,6 +88,7 @@ function AmountSuggestions({ form, payslip }: FormProps & { payslip: Payslip }):
 
   const renderChip = (labelKey: 'workers.wholeUnpaid' | 'workers.arrears', amount: number): ReactElement => (
     <Chip
+      hasAmount
       role="button"
       label={t(labelKey, { amount: formatAmount(amount) })}
       onPress={() => setFormValue(form, 'amount', formatNumberInput(amount))}
