@@ -75,5 +75,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADII.card - 1,
     backgroundColor: colors.surfaceRaised,
   },
-  figure: { flexGrow: 1, minWidth: '30%' },
+  figure: { flexGrow: 1, minWidth: 88 },
 }));
