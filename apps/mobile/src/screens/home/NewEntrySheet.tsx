@@ -17,6 +17,9 @@ import { RepeatSaleRows, useRepeatableSales } from '../sales/RepeatSaleRows';
 const QUICK_ENTRY_KINDS = ['sale', 'expense', 'payment_in', 'production'] as const;
 type QuickEntryKind = (typeof QUICK_ENTRY_KINDS)[number];
 
+/** Above this, the longest Russian name no longer fits a tile at 360 points. */
+const MAX_NAME_SCALE = 1.1;
+
 /** Returns the kinds of the "+" sheet that the member may create. */
 export function useQuickEntryKinds(): QuickEntryKind[] {
   const { member, business } = useSession();
@@ -48,7 +51,9 @@ export function NewEntrySheet(sheetProps: SheetProps): ReactElement {
           <Card key={kind} onPress={() => selectKind(kind)} style={styles.tile}>
             <IconTile {...ENTRY_KIND_ICONS[kind]} />
             <View>
-              <AppText variant="strong">{t(`terms.kinds.${kind}`)}</AppText>
+              <AppText variant="strong" maxFontSizeMultiplier={MAX_NAME_SCALE}>
+                {t(`terms.kinds.${kind}`)}
+              </AppText>
               <AppText variant="secondary">{t(`home.entryHints.${kind}`)}</AppText>
             </View>
           </Card>
