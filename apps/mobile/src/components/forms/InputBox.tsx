@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import {
@@ -29,15 +30,32 @@ export interface InputBoxProps extends TextInputProps {
   trailingButton?: ReactNode;
   hasError?: boolean;
   isNumeric?: boolean;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
 export function InputBox(props: InputBoxProps): ReactElement {
-  const { label, icon, suffix, leadingButton, trailingButton, hasError, isNumeric, style, ...inputProps } =
-    props;
+  const {
+    label,
+    icon,
+    suffix,
+    leadingButton,
+    trailingButton,
+    hasError,
+    isNumeric,
+    onFocusChange,
+    style,
+    ...inputProps
+  } = props;
+  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const keyboardAppearance = useThemeScheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  const changeFocus = (hasFocus: boolean): void => {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  };
 
   return (
     <View
@@ -56,10 +74,12 @@ export function InputBox(props: InputBoxProps): ReactElement {
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={keyboardAppearance}
+        // The button above iOS's number pads would otherwise read "Done" in every language.
+        inputAccessoryViewButtonLabel={t('common.done')}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accentText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
         style={[styles.input, isNumeric && styles.numeric, inputProps.multiline && styles.multiline, style]}
         {...inputProps}
       />

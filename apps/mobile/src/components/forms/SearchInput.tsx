@@ -2,25 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../basics/IconButton';
-import { InputBox } from './InputBox';
+import { InputBox, type InputBoxProps } from './InputBox';
 
-interface SearchInputProps {
+interface SearchInputProps extends Pick<InputBoxProps, 'autoFocus' | 'onFocusChange'> {
   label: string;
   value: string;
   onChange: (value: string) => void;
-  autoFocus?: boolean;
 }
 
-export function SearchInput({ label, value, onChange, autoFocus }: SearchInputProps): ReactElement {
+export function SearchInput({ label, value, onChange, ...focusProps }: SearchInputProps): ReactElement {
   const { t } = useTranslation();
   return (
     <InputBox
+      {...focusProps}
       label={label}
       placeholder={label}
       icon="search-outline"
       value={value}
       onChangeText={onChange}
-      autoFocus={autoFocus}
       autoCorrect={false}
       enterKeyHint="search"
       trailingButton={

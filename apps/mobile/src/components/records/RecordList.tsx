@@ -48,6 +48,7 @@ export function RecordList<Item extends StoredRecord & { active: boolean }>(
   const { member } = useSession();
   const { openRecordForm } = useOpenRecord();
   const [searchText, setSearchText] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [showsInactive, setShowsInactive] = useState(false);
 
   const allItems = query.data ?? [];
@@ -67,10 +68,18 @@ export function RecordList<Item extends StoredRecord & { active: boolean }>(
     props.onClearFilters?.();
   };
 
+  // With the summary above the search field, the keyboard would cover the matches.
   const header = allItems.length > 0 && (
     <>
-      {renderSummary?.(allItems)}
-      {search && <SearchInput label={search.label} value={searchText} onChange={setSearchText} />}
+      {!isSearchFocused && !isSearching && renderSummary?.(allItems)}
+      {search && (
+        <SearchInput
+          label={search.label}
+          value={searchText}
+          onChange={setSearchText}
+          onFocusChange={setIsSearchFocused}
+        />
+      )}
       {filters}
     </>
   );
