@@ -89,7 +89,8 @@ CREATE TABLE monthly_totals (
   division division NOT NULL,
   month text COLLATE "C" NOT NULL,
   total bigint NOT NULL,
-  PRIMARY KEY (business_id, ledger, subject_id, month, division)
+  -- Every write sums a subject's months by division, from this index alone and without sorting.
+  PRIMARY KEY (business_id, ledger, subject_id, division, month) INCLUDE (total)
 );
 CREATE INDEX ON monthly_totals (month, business_id, ledger);
 

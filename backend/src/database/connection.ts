@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { createPreparingPool } from './preparingPool';
 import type { Tables } from './tables';
 
 /** A connection pool, or a transaction on one of its connections. */
@@ -40,7 +41,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('connect', (client) => client.on('error', (err) => logger.warn({ err }, 'connection.dropped')));
   pool.on('error', (err) => logger.debug({ err }, 'connection.discarded'));
 
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  const dialect = new PostgresDialect({ pool: createPreparingPool(pool) });
+  return new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] });
 }
 
 export async function pingDatabase(database: Database): Promise<void> {

@@ -2,6 +2,7 @@ import { DIVISIONS, type Division, type Ledger } from '@toshdaftar/domain';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/connection';
+import { buildRowSource } from '../database/jsonRows';
 
 export interface LedgerSubject {
   ledger: Ledger;
@@ -19,12 +20,10 @@ export async function recalculateAllTimeTotals(
   businessId: string,
   subjects: readonly LedgerSubject[],
 ): Promise<SubjectTotal[]> {
+  const keys = subjects.map(({ ledger, subjectId }) => ({ ledger, subjectId }));
   const { rows } = await sql<SubjectTotal>`
     with keys as (
-      select distinct * from unnest(
-        ${subjects.map(({ ledger }) => ledger)}::text[],
-        ${subjects.map(({ subjectId }) => subjectId)}::text[]
-      ) as changed (ledger, subject_id)
+      select distinct ledger, subject_id from ${buildRowSource('allTimeTotals', keys)}
     ), sums as (
       select * from keys cross join lateral (
         select division, sum(total) as total from monthly_totals

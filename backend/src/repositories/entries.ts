@@ -15,6 +15,7 @@ import {
 import { sql } from 'kysely';
 
 import type { Database } from '../database/connection';
+import { buildInsert, buildReplacements } from '../database/jsonRows';
 import type { Tables } from '../database/tables';
 import { convertNullable } from './convertNullable';
 import { isInVersionRange, type VersionRange } from './versions';
@@ -70,13 +71,11 @@ export async function findEntry(
   return row && toEntry(row);
 }
 
-export async function upsertEntry(database: Database, entry: Entry): Promise<void> {
-  const row = toEntryRow(entry);
-  await database
-    .insertInto('entries')
-    .values(row)
-    .onConflict((conflict) => conflict.columns(['id', 'businessId']).doUpdateSet(row))
-    .execute();
+export async function upsertEntries(database: Database, entries: readonly Entry[]): Promise<void> {
+  const rows = entries.map(toEntryRow);
+  await sql`
+    ${buildInsert('entries', rows)} on conflict (id, business_id) do update set ${buildReplacements(rows)}
+  `.execute(database);
 }
 
 export async function listChangedEntries(
@@ -175,8 +174,8 @@ export async function listDivisionsWithEntries(
   return rows.map(({ division }) => division);
 }
 
-/** Returns the months before `month` in which the division has entries, oldest first. */
-export async function listEarlierMonthsWithEntries(
+/** Returns the months before `month` in which the division has entries and is not closed, oldest first. */
+export async function listEarlierOpenMonths(
   database: Database,
   businessId: string,
   { division, month }: PeriodKey,
@@ -195,7 +194,9 @@ export async function listEarlierMonthsWithEntries(
     )
     select to_char(first_date, 'YYYY-MM') as month from months
     where first_date < ${getMonthRange(month).fromDate}
-    order by first_date
+    except
+    select month from periods where business_id = ${businessId} and division = ${division} and status = 'closed'
+    order by month
   `.execute(database);
   return rows.map((row) => row.month);
 }

@@ -1,4 +1,7 @@
+import { sql } from 'kysely';
+
 import type { Database } from '../database/connection';
+import { buildInsert } from '../database/jsonRows';
 import type { LogItemRow } from '../database/tables';
 import { isInVersionRange, type VersionRange } from './versions';
 
@@ -14,13 +17,10 @@ export async function appendLogItems(
   items: readonly LogItemRow[],
   lastVersion: number,
 ): Promise<void> {
-  await database
-    .with('updatedBusiness', (query) =>
-      query.updateTable('businesses').set({ lastVersion }).where('id', '=', businessId),
-    )
-    .insertInto('logItems')
-    .values(items)
-    .execute();
+  await sql`
+    with updated_business as (update businesses set last_version = ${lastVersion} where id = ${businessId})
+    ${buildInsert('logItems', items)}
+  `.execute(database);
 }
 
 export function findLogItem(

@@ -23,8 +23,8 @@ export const MASTER_TABLES: { [Entity in MasterEntity]: MasterTable<Entity> } = 
   customer: {
     tableName: 'customers',
     toRecord: ({ openingDebtHundredths, ...row }) => ({
-      ...row,
       openingDebt: fromHundredths(openingDebtHundredths),
+      ...row,
     }),
     toRow: ({ openingDebt, ...customer }) => ({
       ...customer,

@@ -9,6 +9,12 @@ import {
 import { sql } from 'kysely';
 
 import type { Database } from '../database/connection';
+import { buildInsert, buildRowSource } from '../database/jsonRows';
+
+const REPLACE_CHANGED_TOTAL = sql`
+  on conflict (business_id, ledger, subject_id, division, month)
+  do update set total = excluded.total where monthly_totals.total <> excluded.total
+`;
 
 /** Sums again the total of each ledger, subject, division and month that occurs in `postings`. */
 export async function recalculateMonthlyTotals(
@@ -16,6 +22,12 @@ export async function recalculateMonthlyTotals(
   businessId: string,
   postings: readonly Posting[],
 ): Promise<void> {
+  const keys = postings.map(({ ledger, subjectId, division, date }) => ({
+    ledger,
+    subjectId,
+    division,
+    month: getMonth(date),
+  }));
   await sql`
     insert into monthly_totals (business_id, ledger, subject_id, division, month, total)
     select ${businessId}, ledger, subject_id, division, month, (
@@ -25,16 +37,10 @@ export async function recalculateMonthlyTotals(
         and date >= keys.first_date and date < (keys.first_date + interval '1 month')::date
     )
     from (
-      select distinct *, to_date(month, 'YYYY-MM') as first_date
-      from unnest(
-        ${postings.map(({ ledger }) => ledger)}::text[],
-        ${postings.map(({ subjectId }) => subjectId)}::text[],
-        ${postings.map(({ division }) => division)}::text[],
-        ${postings.map(({ date }) => getMonth(date))}::text[]
-      ) as changed (ledger, subject_id, division, month)
+      select distinct ledger, subject_id, division, month, to_date(month, 'YYYY-MM') as first_date
+      from ${buildRowSource('monthlyTotals', keys)}
     ) as keys
-    on conflict (business_id, ledger, subject_id, month, division) do update set total = excluded.total
-    where monthly_totals.total <> excluded.total
+    ${REPLACE_CHANGED_TOTAL}
   `.execute(database);
 }
 
@@ -44,16 +50,8 @@ export async function upsertMonthlyTotals(
   businessId: string,
   totals: readonly MonthlyTotal[],
 ): Promise<void> {
-  await database
-    .insertInto('monthlyTotals')
-    .values(totals.map((total) => ({ businessId, ...total })))
-    .onConflict((conflict) =>
-      conflict
-        .columns(['businessId', 'ledger', 'subjectId', 'month', 'division'])
-        .doUpdateSet((eb) => ({ total: eb.ref('excluded.total') }))
-        .whereRef('monthlyTotals.total', '<>', 'excluded.total'),
-    )
-    .execute();
+  const rows = totals.map((total) => ({ businessId, ...total }));
+  await sql`${buildInsert('monthlyTotals', rows)} ${REPLACE_CHANGED_TOTAL}`.execute(database);
 }
 
 export function listMonthlyTotals(

@@ -3,6 +3,7 @@ import {
   getEntryReferences,
   getMonth,
   getPeriodId,
+  getPostings,
   type Entry,
   type MasterEntity,
   type Posting,
@@ -12,6 +13,7 @@ import {
 import { sql } from 'kysely';
 
 import type { Database } from '../database/connection';
+import { buildInsert } from '../database/jsonRows';
 
 /** Returns the deleted postings. */
 export function deletePostingsAndReferences(
@@ -29,25 +31,28 @@ export function deletePostingsAndReferences(
     .execute();
 }
 
+/** Returns the inserted postings. `entries` holds at least one entry, and no deleted one. */
 export async function insertPostingsAndReferences(
   database: Database,
-  entry: Entry,
-  postings: readonly Posting[],
-): Promise<void> {
-  const { businessId, id: entryId } = entry;
-  const periodId = getPeriodId(entry.division, getMonth(entry.date));
-  const referenceRows = getEntryReferences(entry).map(({ entity, id }) => ({
-    businessId,
-    entryId,
-    entity,
-    recordId: id,
-    periodId,
-  }));
-  await database
-    .with('insertedReferences', (query) => query.insertInto('entryReferences').values(referenceRows))
-    .insertInto('postings')
-    .values(postings.map((posting) => ({ businessId, entryId, ...posting })))
-    .execute();
+  entries: readonly Entry[],
+): Promise<Posting[]> {
+  const postingRows = entries.flatMap((entry) =>
+    getPostings(entry).map((posting) => ({ businessId: entry.businessId, entryId: entry.id, ...posting })),
+  );
+  const referenceRows = entries.flatMap((entry) =>
+    getEntryReferences(entry).map(({ entity, id }) => ({
+      businessId: entry.businessId,
+      entryId: entry.id,
+      entity,
+      recordId: id,
+      periodId: getPeriodId(entry.division, getMonth(entry.date)),
+    })),
+  );
+  await sql`
+    with inserted_references as (${buildInsert('entryReferences', referenceRows)})
+    ${buildInsert('postings', postingRows)}
+  `.execute(database);
+  return postingRows;
 }
 
 export async function getRecordUsage(

@@ -1,7 +1,7 @@
 import type { Database } from '../database/connection';
 import type { RecordEntity, RecordMap } from '../database/tables';
 import { upsertBusiness } from './businesses';
-import { upsertEntry } from './entries';
+import { upsertEntries } from './entries';
 import { upsertMasterRecord } from './masterRecords';
 import { upsertMember } from './members';
 import { upsertPeriod } from './periods';
@@ -11,7 +11,7 @@ const UPSERT_FUNCTIONS: {
 } = {
   business: upsertBusiness,
   member: upsertMember,
-  entry: upsertEntry,
+  entry: (database, entry) => upsertEntries(database, [entry]),
   period: upsertPeriod,
   customer: (database, customer) => upsertMasterRecord(database, 'customer', customer),
   worker: (database, worker) => upsertMasterRecord(database, 'worker', worker),

@@ -4,7 +4,6 @@ import {
   FieldValidationError,
   getEntryReferences,
   getLowestStock,
-  getPostings,
   MASTER_ENTITIES,
   restoreMasterRecord,
   type Entry,
@@ -41,8 +40,7 @@ async function updateLedgers(
 ): Promise<SubjectTotal[]> {
   const { transaction, business, records, periods } = context;
   const oldPostings = before ? await deletePostingsAndReferences(transaction, before) : [];
-  const newPostings = getPostings(after);
-  if (!after.deleted) await insertPostingsAndReferences(transaction, after, newPostings);
+  const newPostings = after.deleted ? [] : await insertPostingsAndReferences(transaction, [after]);
 
   const postings = [...oldPostings, ...newPostings];
   await recalculateMonthlyTotals(transaction, business.id, postings);

@@ -43,8 +43,8 @@ export async function listCustomers(
 ): Promise<(Customer & { debt: number })[]> {
   const { records, getTotal } = await loadRecordsAndTotals(database, member, 'customer');
   return sortByName(records).map((customer) => ({
-    ...customer,
     debt: getRecordBalance('customer', customer, getTotal),
+    ...customer,
   }));
 }
 

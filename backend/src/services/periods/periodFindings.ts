@@ -1,18 +1,10 @@
-import { checkPeriodData, getPeriodId, type PeriodFindings, type PeriodKey } from '@toshdaftar/domain';
+import { checkPeriodData, type PeriodFindings, type PeriodKey } from '@toshdaftar/domain';
 
-import { listEarlierMonthsWithEntries, listPeriodEntries } from '../../repositories/entries';
+import { listEarlierOpenMonths, listPeriodEntries } from '../../repositories/entries';
 import { listMasterRecords } from '../../repositories/masterRecords';
 import { listMembersWithSyncStatus } from '../../repositories/members';
 import { listMonthEndStocks, listMonthlyTotals } from '../../repositories/monthlyTotals';
-import { listPeriods } from '../../repositories/periods';
 import type { Write } from '../writes/runWrite';
-import { getClosedPeriodIds } from './periodStatus';
-
-async function listEarlierOpenMonths({ transaction, business }: Write, key: PeriodKey): Promise<string[]> {
-  const months = await listEarlierMonthsWithEntries(transaction, business.id, key);
-  const closedPeriodIds = getClosedPeriodIds(await listPeriods(transaction, business.id, months));
-  return months.filter((month) => !closedPeriodIds.has(getPeriodId(key.division, month)));
-}
 
 async function getWorkedWorkerIds({ transaction, business }: Write, month: string): Promise<Set<string>> {
   const totals = await listMonthlyTotals(transaction, business.id, ['work'], [month]);
@@ -37,6 +29,6 @@ export async function getPeriodFindings(
     members: await listMembersWithSyncStatus(transaction, business.id),
     workers: await listMasterRecords(transaction, business.id, 'worker'),
     workedWorkerIds: await getWorkedWorkerIds(write, key.month),
-    earlierOpenMonths: await listEarlierOpenMonths(write, key),
+    earlierOpenMonths: await listEarlierOpenMonths(transaction, business.id, key),
   });
 }
