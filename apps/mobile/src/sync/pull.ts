@@ -7,6 +7,7 @@ import { replaceHiddenTotals, storeMembers, storePeriods } from '../database/ser
 import { listWorkedMonths } from '../database/wageTotals';
 import type { LocalStores } from './localData';
 import { storeServerRecords, type ServerRecord } from './overlay';
+import { createPageReader } from './pageReader';
 import { getReplicaScope, type Session } from './session';
 import type { SyncContext } from './syncContext';
 
@@ -78,13 +79,14 @@ function updateProfile(session: Session, page: SyncPage, isReplicaEmpty: boolean
 /** Reads and stores pages until the last one. Returns whether the server had anything new. */
 export async function pullPages(context: SyncContext): Promise<boolean> {
   const { api, localData, session, clock } = context;
+  const readPage = createPageReader(api);
   let hasChanges = false;
   let hasNewCursor = false;
 
   try {
     for (let hasMore = true; hasMore;) {
       const state = await localData.run(({ database }) => getReplicaState(database));
-      const page = await api.getSyncPage(state?.cursor ?? 0);
+      const page = await readPage(state?.cursor ?? 0);
 
       const isRebuild = requiresRebuild(page, state, session);
       if (isRebuild) await localData.deleteReplica();
