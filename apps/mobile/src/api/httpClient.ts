@@ -11,6 +11,8 @@ export interface HttpClientOptions {
   getToken?: () => string;
   /** Cancels the requests in progress and all later ones. */
   signal?: AbortSignal;
+  /** Receives the `Date` header of each successful response. */
+  onServerTime?: (serverTime: Date) => void;
 }
 
 /** @throws ApiError or UnreachableError */
@@ -21,7 +23,8 @@ export type SendRequest = <Body>(
   config?: Pick<AxiosRequestConfig, 'data' | 'params' | 'timeout'> & { headers?: Record<string, string> },
 ) => Promise<Body>;
 
-export function createHttpClient({ apiUrl, httpAdapter, getToken, signal }: HttpClientOptions): SendRequest {
+export function createHttpClient(options: HttpClientOptions): SendRequest {
+  const { apiUrl, httpAdapter, getToken, signal, onServerTime } = options;
   const client = axios.create({
     baseURL: apiUrl,
     adapter: httpAdapter,
@@ -32,14 +35,18 @@ export function createHttpClient({ apiUrl, httpAdapter, getToken, signal }: Http
 
   return async <Body>(...[method, url, isExpectedResponse, config]: Parameters<SendRequest>) => {
     const headers = { ...config?.headers, ...(getToken && { Authorization: `Bearer ${getToken()}` }) };
-    const { status, data } = await client
+    const response = await client
       .request<unknown>({ ...config, method, url, headers })
       .catch((error: Error) => {
         // The axios error is not kept as the cause, because it holds the token and the request body.
         throw new UnreachableError(`${method} ${url} failed: ${error.message}`);
       });
 
-    if (status >= 200 && status < 300 && isExpectedResponse(data, status)) return data as Body;
+    const { status, data } = response;
+    if (status >= 200 && status < 300 && isExpectedResponse(data, status)) {
+      if (response.headers.date) onServerTime?.(new Date(String(response.headers.date)));
+      return data as Body;
+    }
     if (status >= 400 && isErrorBody(data)) throw new ApiError(status, data);
     throw new UnreachableError(`${method} ${url} returned status ${status} with an unexpected body`);
   };

@@ -8,7 +8,8 @@ import type { SqlDatabase } from '../database/sqlDatabase';
 import { queueChanged } from '../store/queueSlice';
 import { profileChanged, type SignOutReason } from '../store/sessionSlice';
 import type { AppStore } from '../store/store';
-import { replicaStateChanged, syncEnded } from '../store/syncSlice';
+import { clockCompared, replicaStateChanged, syncEnded } from '../store/syncSlice';
+import { isClockWrong } from '../sync/clockError';
 import { verifyDebts } from '../sync/debtComparison';
 import { getErrorCode } from '../sync/errorCodes';
 import { createLocalData } from '../sync/localData';
@@ -16,7 +17,7 @@ import { discardChange, discardUnreadableKey, retryChange } from '../sync/queue/
 import { saveWrites } from '../sync/save/saveWrites';
 import type { SaveOptions, SaveResult, Write } from '../sync/save/writes';
 import type { SyncServices } from '../sync/services';
-import { createSession, isTokenExpired, type StoredSession } from '../sync/session';
+import { createSession, isSessionExpired, type StoredSession } from '../sync/session';
 import type { SyncContext } from '../sync/syncContext';
 import { runSyncCycle } from '../sync/syncCycle';
 import { createSyncScheduler } from '../sync/syncScheduler';
@@ -68,7 +69,13 @@ function createSyncContext(
   const session = createSession(storedSession, storage, signal, (profile) =>
     dispatch(profileChanged(profile)),
   );
-  const api = createApiClient({ apiUrl, httpAdapter, signal, getToken: () => session.get().token });
+  const api = createApiClient({
+    apiUrl,
+    httpAdapter,
+    signal,
+    getToken: () => session.get().token,
+    onServerTime: (serverTime) => dispatch(clockCompared(isClockWrong(clock.now(), serverTime))),
+  });
   const localData = createLocalData({
     storage,
     replicaStorage,
@@ -155,7 +162,7 @@ export function createMemberSession(
       return scheduler.requestSync();
     },
     setForeground: scheduler.setForeground,
-    isExpired: () => isTokenExpired(session.get().token, clock.now()),
+    isExpired: () => isSessionExpired(session.get(), clock.now()),
     close(options) {
       scheduler.stop();
       abortController.abort();

@@ -6,7 +6,7 @@ import { syncEnded } from '../store/syncSlice';
 import { getErrorCode } from '../sync/errorCodes';
 import { storeMemberName } from '../sync/queue/unsentChangeCounts';
 import {
-  isTokenExpired,
+  isSessionExpired,
   loadSession,
   removeSession,
   storeSession,
@@ -73,7 +73,7 @@ export function createSessionManager(dependencies: RuntimeDependencies): Session
     try {
       const storedSession = await loadSession(storage);
       if (!storedSession) store.dispatch(signedOut(null));
-      else if (isTokenExpired(storedSession.token, clock.now())) store.dispatch(signedOut('expired'));
+      else if (isSessionExpired(storedSession, clock.now())) store.dispatch(signedOut('expired'));
       else await startSession(storedSession);
     } catch {
       // Signing in again replaces a session that cannot be read. The queue does not depend on it.

@@ -8,6 +8,8 @@ interface SyncSliceState {
   isOnline: boolean;
   /** Why the latest sync failed, or `null`. */
   errorCode: ErrorCode | null;
+  /** Whether the phone's clock, from which forms take their default date, differed from the server's. */
+  isClockWrong: boolean;
   isFirstSyncComplete: boolean;
   firstSyncRecordCount: number;
   lastSyncedAt: string | null;
@@ -18,6 +20,7 @@ interface SyncSliceState {
 const initialState: SyncSliceState = {
   isOnline: true,
   errorCode: null,
+  isClockWrong: false,
   isFirstSyncComplete: false,
   firstSyncRecordCount: 0,
   lastSyncedAt: null,
@@ -33,6 +36,9 @@ export const syncSlice = createSlice({
     },
     syncEnded(state, { payload }: PayloadAction<ErrorCode | null>) {
       state.errorCode = payload;
+    },
+    clockCompared(state, { payload }: PayloadAction<boolean>) {
+      state.isClockWrong = payload;
     },
     replicaStateChanged(state, { payload }: PayloadAction<ReplicaState | null>) {
       // A first sync that has resumed is no longer failed, although its cycle may run for minutes.
@@ -52,4 +58,4 @@ export const syncSlice = createSlice({
   },
 });
 
-export const { connectivityChanged, syncEnded, replicaStateChanged } = syncSlice.actions;
+export const { connectivityChanged, syncEnded, clockCompared, replicaStateChanged } = syncSlice.actions;

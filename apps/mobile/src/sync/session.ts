@@ -44,9 +44,14 @@ export function removeSession(storage: KeyValueStorage): Promise<void> {
   return storage.removeItem(SESSION_KEY);
 }
 
-export function isTokenExpired(token: string, now: Date): boolean {
-  const { exp = 0 } = jwtDecode(token);
-  return exp * 1000 <= now.getTime();
+/**
+ * The phone's clock may be wrong now, or may have been wrong at `tokenReceivedAt`. So the token counts as
+ * expired only if both `exp` and its age say so; the server refuses it in any case.
+ */
+export function isSessionExpired({ token, tokenReceivedAt }: StoredSession, now: Date): boolean {
+  const { iat = 0, exp = 0 } = jwtDecode(token);
+  const tokenAgeMs = now.getTime() - Date.parse(tokenReceivedAt);
+  return now.getTime() >= exp * 1000 && tokenAgeMs >= (exp - iat) * 1000;
 }
 
 /** Identifies what the server sends to `member`. A replica of another scope has to be rebuilt. */

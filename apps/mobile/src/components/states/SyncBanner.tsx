@@ -23,19 +23,21 @@ function useBannerContent(): (IconAppearance & { text: string }) | null {
   const { t } = useTranslation();
   const session = useSessionState();
   const connectionProblem = useConnectionProblem();
-  const { pendingCount, rejectedCount, unreadableCount } = useSyncStatus();
+  const { pendingCount, rejectedCount, unreadableCount, isClockWrong } = useSyncStatus();
   const problemCount = rejectedCount + unreadableCount;
 
   const text = [
     connectionProblem,
     connectionProblem !== null && pendingCount > 0 && t('queue.pendingCount', { count: pendingCount }),
     problemCount > 0 && t('queue.rejectedCount', { count: problemCount }),
+    isClockWrong && t('queue.clockWrong'),
   ]
     .filter(Boolean)
     .join(' · ');
 
   if (problemCount > 0) return { icon: 'alert-circle-outline', tone: 'negative', text };
   if (connectionProblem !== null) return { icon: 'cloud-offline-outline', tone: 'warning', text };
+  if (isClockWrong) return { icon: 'time-outline', tone: 'warning', text };
   if (session.status === 'signed_in' && !session.firstSync.isComplete) {
     return { icon: 'cloud-download-outline', tone: 'info', text: t('auth.firstSyncTitle') };
   }

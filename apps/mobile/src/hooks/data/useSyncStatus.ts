@@ -10,7 +10,8 @@ export interface SyncSummary {
   isServerReachable: boolean;
   /** Why the latest sync failed, or `null`. */
   errorCode: ErrorCode | null;
-  /** Includes the changes that wait for a rejected create. */
+  isClockWrong: boolean;
+  /** Includes the changes that wait for a rejected one. */
   pendingCount: number;
   rejectedCount: number;
   unreadableCount: number;
@@ -24,6 +25,7 @@ function selectSyncSummary({ sync, queue }: RootState): SyncSummary {
     isOnline: sync.isOnline,
     isServerReachable: !SERVER_FAILURE_CODES.includes(sync.errorCode),
     errorCode: sync.errorCode,
+    isClockWrong: sync.isClockWrong,
     pendingCount: queue.items.length - rejectedCount,
     rejectedCount,
     unreadableCount: queue.unreadableKeys.length,

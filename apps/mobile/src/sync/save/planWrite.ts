@@ -19,7 +19,7 @@ import { getWriteRecordId, type CreateWrite, type UpdateWrite, type Write } from
 
 type PlannedChange = ChangeDetails & { record: AnyRecord };
 
-function listChangedFields(before: object, after: object): string[] {
+export function listChangedFields(before: object, after: object): string[] {
   const oldValues = new Map(Object.entries(before));
   return Object.entries(after)
     .filter(([fieldName, value]) => JSON.stringify(value) !== JSON.stringify(oldValues.get(fieldName)))

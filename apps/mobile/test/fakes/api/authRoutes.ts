@@ -19,7 +19,8 @@ export function setPassword(state, uid, password) {
 function createSession(state, member) {
   const { uid, role } = member;
   const { tokenStamp } = state.credentials.get(uid);
-  const claims = { uid, role, tokenStamp, exp: getEpochSeconds(state) + TOKEN_LIFETIME_SECONDS };
+  const iat = getEpochSeconds(state);
+  const claims = { uid, role, tokenStamp, iat, exp: iat + TOKEN_LIFETIME_SECONDS };
   return { token: `header.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.signature`, member };
 }
 

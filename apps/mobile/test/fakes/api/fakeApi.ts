@@ -43,7 +43,8 @@ export function createFakeApi({ clock = createFakeClock(), business = {} } = {})
 
     const forward = () => handleRequest(state, request);
     const { status, body } = await (fault ? fault.failure(forward, request) : forward());
-    return { status, data: typeof body === 'string' ? body : JSON.stringify(body), headers: {}, config };
+    const headers = { date: clock.now().toUTCString() };
+    return { status, data: typeof body === 'string' ? body : JSON.stringify(body), headers, config };
   }
 
   return {
