@@ -1,8 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import {
   buildMonthlyReport,
   canViewFinances,
   DIVISIONS,
   getTrendMonths,
+  groupBy,
   MASTER_ENTITIES,
   REPORT_LEDGERS,
 } from '@toshdaftar/domain';
@@ -20,9 +23,23 @@ import { getMarkerField } from '../fakes/randomWrites';
 
 const MAX_ITEM_COUNT = 1_000;
 
-export function isQueuedAs({ write, recordId, marker }, { action, entity, record }) {
+/** A fix of a worker is queued as one change per set of pay terms. Only the first of them sets the marker. */
+function isLaterPartOfFix({ entity, action, changedFields }) {
+  return entity === 'worker' && action === 'update' && !changedFields.includes('name');
+}
+
+export function isQueuedAs({ write, recordId, marker }, change) {
+  const { action, entity, record } = change;
+  if (isLaterPartOfFix(change)) return false;
   if (record.id !== recordId || (action === 'delete') !== (write.action === 'delete')) return false;
   return action === 'delete' || record[getMarkerField(entity)] === marker;
+}
+
+function toChange({ action, entity, before, after }) {
+  const changedFields = Object.keys(after).filter(
+    (field) => !isDeepStrictEqual(before?.[field], after[field]),
+  );
+  return { action, entity, record: after, changedFields };
 }
 
 /** Returns the log items of the phones' writes. The server's own restoring of a deleted record is left out. */
@@ -33,16 +50,22 @@ export async function listWriteLogItems({ ownerApi, setupLogItemCount }) {
     .filter(({ entity, before }) => [...MASTER_ENTITIES, 'entry'].includes(entity) && !before?.deleted);
 }
 
-function isLoggedAs(savedWrite, { action, entity, after }) {
-  return isQueuedAs(savedWrite, { action, entity, record: after });
+function isLoggedAs(savedWrite, logItem) {
+  return isQueuedAs(savedWrite, toChange(logItem));
+}
+
+function expectSavedValues({ write, isFix }, record) {
+  const { effectiveFrom, ...savedFields } = JSON.parse(JSON.stringify(write.input ?? write.changes));
+  const { payBasis, rate, ...fieldsOfFirstChange } = savedFields;
+  expect(record).toMatchObject(isFix ? fieldsOfFirstChange : savedFields);
 }
 
 export function expectWritesStoredOnceOrRejected({ savedWrites }, logItems) {
   for (const savedWrite of savedWrites) {
     const { phone, write, isWithdrawn } = savedWrite;
     const ownLogItems = logItems.filter((item) => isLoggedAs(savedWrite, item));
-    const rejectedCount = phone.getQueue().filter((item) => isQueuedAs(savedWrite, item)).length;
-    const outcomeCount = ownLogItems.length + rejectedCount;
+    const rejectedItems = phone.getQueue().filter((item) => isQueuedAs(savedWrite, item));
+    const outcomeCount = ownLogItems.length + rejectedItems.length;
 
     if (write.action === 'delete') {
       // Several phones can delete one record, and share its one log item.
@@ -52,8 +75,22 @@ export function expectWritesStoredOnceOrRejected({ savedWrites }, logItems) {
       });
     } else {
       expect({ write, outcomeCount }).toEqual({ write, outcomeCount: isWithdrawn ? 0 : 1 });
-      const { effectiveFrom, ...savedFields } = JSON.parse(JSON.stringify(write.input ?? write.changes));
-      for (const { after } of ownLogItems) expect(after).toMatchObject(savedFields);
+      for (const { after } of ownLogItems) expectSavedValues(savedWrite, after);
+    }
+  }
+}
+
+/** An older edit that reached the server after a newer one of the same phone would undo it. */
+export function expectEditsLoggedInSavedOrder({ phones, savedWrites }, logItems) {
+  for (const phone of phones) {
+    const phoneWrites = savedWrites.filter(
+      (saved) => saved.phone === phone && saved.write.action !== 'delete',
+    );
+    for (const recordWrites of groupBy(phoneWrites, ({ recordId }) => recordId).values()) {
+      const versions = recordWrites.flatMap(
+        (savedWrite) => logItems.find((item) => isLoggedAs(savedWrite, item))?.after.version ?? [],
+      );
+      expect(versions).toEqual(versions.toSorted((left, right) => left - right));
     }
   }
 }
@@ -63,7 +100,8 @@ export function expectNoUnsavedWriteLogged({ savedWrites }, logItems) {
     savedWrites.some(
       (savedWrite) => isLoggedAs(savedWrite, item) && savedWrite.phone.getMember().uid === item.uid,
     );
-  expect(logItems.filter((item) => !isSavedByItsAuthor(item))).toEqual([]);
+  const markedItems = logItems.filter((item) => !isLaterPartOfFix(toChange(item)));
+  expect(markedItems.filter((item) => !isSavedByItsAuthor(item))).toEqual([]);
 }
 
 function indexById(records) {

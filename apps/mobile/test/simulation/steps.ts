@@ -62,7 +62,14 @@ function save(business, phone, buildWrites) {
 
       const marker = (write.input ?? write.changes)?.[getMarkerField(write.entity)];
       const deletesRejectedCreate = write.action === 'delete' && replacedItems[0]?.action === 'create';
-      business.savedWrites.push({ phone, write, recordId, marker, isWithdrawn: deletesRejectedCreate });
+      business.savedWrites.push({
+        phone,
+        write,
+        recordId,
+        marker,
+        isFix,
+        isWithdrawn: deletesRejectedCreate,
+      });
     }
   });
 }
@@ -80,6 +87,18 @@ function saveCustomerWithEntry(business, phone, pick) {
     const newRecords = { ...records, customer: [customerWrite.input] };
     return [customerWrite, pickCreate(pick, newRecords, 'entry', createMarker(business), member)];
   });
+}
+
+async function editOneRecordTwiceOffline(business, phone, pick) {
+  const entity = pick(['entry', 'worker']);
+  let record;
+  phone.network.setOnline(false);
+  for (let editIndex = 0; editIndex < 2; editIndex += 1) {
+    await save(business, phone, (records) => {
+      record ??= pick(records[entity]);
+      return record ? [pickUpdate(pick, records, entity, createMarker(business), record)] : [];
+    });
+  }
 }
 
 async function editOneEntryOnEveryPhone(business, _phone, pick) {
@@ -203,6 +222,7 @@ const STEP_WEIGHTS = [
   [saveWithNetworkFault, 8],
   [saveAndKillApp, 5],
   [editOneEntryOnEveryPhone, 1],
+  [editOneRecordTwiceOffline, 3],
   [resolveRejection, 4],
   [goOffline, 9],
   [goOnline, 2],

@@ -1,6 +1,7 @@
 import { createPicker } from '../fakes/randomWrites';
 import { createSimulatedBusiness } from './business';
 import {
+  expectEditsLoggedInSavedOrder,
   expectFiguresOfServer,
   expectNoUnsavedWriteLogged,
   expectWritesStoredOnceOrRejected,
@@ -47,6 +48,7 @@ it.each(SEEDS)('loses nothing and converges on three phones (seed %i)', async (s
   const queuedItems = business.phones.flatMap((phone) => phone.getQueue());
   expect(queuedItems.filter(({ status }) => status === 'pending')).toEqual([]);
   expectWritesStoredOnceOrRejected(business, logItems);
+  expectEditsLoggedInSavedOrder(business, logItems);
   expectNoUnsavedWriteLogged(business, logItems);
   // The owner's grants never change, so a rebuild on that phone would have hidden a wrong figure.
   expect(business.phones[0].firstPageRequestCount).toBe(1);

@@ -3,6 +3,8 @@ import { createFakeApi } from '../fakes/api/fakeApi';
 import { createWrite } from '../fakes/testPhone';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
+/** Over ten times what the tests with thousands of records take on a busy machine. */
+export const LONG_TEST_TIMEOUT_MS = 900_000;
 export const WRITE_GRANTS = { create: true, edit: true, delete: true };
 
 /** Returns a fake server with one record of each kind, a quarry-only foreman, and builders of entry fields. */

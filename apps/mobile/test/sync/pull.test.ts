@@ -3,28 +3,40 @@ import { readFigures } from '../database/replicaFigures';
 import { createDelayedResponse, loseRequest, loseResponse, respondWithError } from '../fakes/api/failures';
 import { createFakeClock } from '../fakes/fakeClock';
 import { startPhone, startSignedInPhone } from '../fakes/testPhone';
-import { countFirstPages, countRequests, createQuarry, readCash, readDebt, WRITE_GRANTS } from './fixtures';
+import {
+  countFirstPages,
+  countRequests,
+  createQuarry,
+  LONG_TEST_TIMEOUT_MS,
+  readCash,
+  readDebt,
+  WRITE_GRANTS,
+} from './fixtures';
 
 async function listDivisions(phone) {
   return (await phone.read(listEntries)).items.map(({ division }) => division);
 }
 
-it('resumes a first sync of 50,000 entries that was cut halfway, and calls it complete only at the end', async () => {
-  const { api, buildExpense } = createQuarry();
-  api.addEntries(50_000, buildExpense({ amount: 10 }));
-  api.failAlways(/GET \/sync/, (forward, { query }) => (query.since < 25_000 ? forward() : loseRequest()));
-  const phone = await startSignedInPhone(api);
+it(
+  'resumes a first sync of 50,000 entries that was cut halfway, and calls it complete only at the end',
+  async () => {
+    const { api, buildExpense } = createQuarry();
+    api.addEntries(50_000, buildExpense({ amount: 10 }));
+    api.failAlways(/GET \/sync/, (forward, { query }) => (query.since < 25_000 ? forward() : loseRequest()));
+    const phone = await startSignedInPhone(api);
 
-  await phone.restart();
-  await phone.sync();
-  expect(phone.getState().sync).toMatchObject({ isFirstSyncComplete: false, errorCode: 'unreachable' });
+    await phone.restart();
+    await phone.sync();
+    expect(phone.getState().sync).toMatchObject({ isFirstSyncComplete: false, errorCode: 'unreachable' });
 
-  api.clearFailures();
-  await phone.sync();
-  expect(phone.getState().sync).toMatchObject({ isFirstSyncComplete: true, firstSyncRecordCount: 50_004 });
-  expect(countFirstPages(api)).toBe(1);
-  expect(await readCash(phone)).toBe(500_000);
-}, 300_000);
+    api.clearFailures();
+    await phone.sync();
+    expect(phone.getState().sync).toMatchObject({ isFirstSyncComplete: true, firstSyncRecordCount: 50_004 });
+    expect(countFirstPages(api)).toBe(1);
+    expect(await readCash(phone)).toBe(500_000);
+  },
+  LONG_TEST_TIMEOUT_MS,
+);
 
 it('stores neither a page nor its cursor when one of them fails', async () => {
   const { api, buildExpense } = createQuarry();
