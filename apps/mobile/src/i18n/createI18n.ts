@@ -14,6 +14,8 @@ declare module 'i18next' {
 /** Each language's name for itself. */
 export const LANGUAGE_NAMES: Record<Language, string> = { uz: 'Oʻzbekcha', ru: 'Русский', en: 'English' };
 
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
 /** Returns the first of the phone's languages that the app has. */
 export function chooseLanguage(languageCodes: readonly string[]): Language {
   return languageCodes.flatMap((code) => LANGUAGES.filter((language) => language === code))[0] ?? 'en';

@@ -1,4 +1,4 @@
-import { formatMoney, LANGUAGES } from '@toshdaftar/domain';
+import { formatMoney } from '@toshdaftar/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ import { useToday } from '../../hooks/data/useToday';
 import { useDevice } from '../../hooks/useDevice';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSheet } from '../../hooks/useSheet';
-import { LANGUAGE_NAMES } from '../../i18n/createI18n';
+import { LANGUAGE_OPTIONS } from '../../i18n/createI18n';
 
 /** Shows a polite reminder of the debt, in the language that the customer reads, and hands it to the share sheet. */
 export function ReminderButton({ customer }: { customer: CustomerWithDebt }): ReactElement {
@@ -54,7 +54,7 @@ export function ReminderButton({ customer }: { customer: CustomerWithDebt }): Re
       >
         <SegmentedControl
           label={t('more.language')}
-          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+          options={LANGUAGE_OPTIONS}
           value={language}
           onChange={setLanguage}
         />

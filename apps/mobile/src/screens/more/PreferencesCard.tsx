@@ -1,4 +1,3 @@
-import { LANGUAGES } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,9 +6,7 @@ import { Field } from '../../components/forms/Field';
 import { Card } from '../../components/layout/Card';
 import { THEME_PREFERENCES, usePreferences } from '../../hooks/data/usePreferences';
 import { useLanguage } from '../../hooks/useLanguage';
-import { LANGUAGE_NAMES } from '../../i18n/createI18n';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+import { LANGUAGE_OPTIONS } from '../../i18n/createI18n';
 
 export function PreferencesCard(): ReactElement {
   const { t } = useTranslation();
