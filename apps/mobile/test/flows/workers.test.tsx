@@ -113,6 +113,31 @@ describe('the worker form', () => {
     await waitForFigure('Advance', 'Earned in all350 000');
   });
 
+  it('moves the start of the current rate to an earlier date', async () => {
+    await openWorkedMonthWorker('W1');
+
+    await changeRateFromMarch('6000', '3 March');
+
+    expect(await screen.findByText('From 03.03.2026')).toBeOnTheScreen();
+  });
+
+  it('keeps a rate that another phone set while the name was being edited', async () => {
+    const phone = await openWorkerList((api) => api.addRecord('worker', { name: 'Farhod', rate: 100_000 }));
+    await tap('Farhod');
+    await tap('Actions');
+    await tap('Edit');
+    await fill('Name', 'Farhod Aliyev');
+    phone.api.updateRecord('worker', listServerRecords(phone, 'worker')[0].id, { rate: 120_000 });
+    await returnToForeground(phone);
+    await screen.findAllByText(/120.000 a day/, { includeHiddenElements: true });
+
+    await tap('Save');
+
+    await waitFor(() =>
+      expect(listServerRecords(phone, 'worker')).toMatchObject([{ name: 'Farhod Aliyev', rate: 120_000 }]),
+    );
+  });
+
   it('refuses a rate that would change a closed period', async () => {
     const phone = await openWorkedMonthWorker('W4');
     phone.api.closePeriod('quarry_2026-03');

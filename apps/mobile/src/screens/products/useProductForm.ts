@@ -1,5 +1,4 @@
 import {
-  isOwner,
   parseProductFormFields,
   type Division,
   type Product,
@@ -14,7 +13,6 @@ import type { SubmitFields } from '../../components/forms/useFormSubmission';
 import type { RecordFormData } from '../../components/records/RecordFormLoader';
 import { buildRecordWrite } from '../../hooks/data/formWrites';
 import { createRecordId, useSaveWrites, type Write } from '../../hooks/data/useSaveWrites';
-import { useSession } from '../../hooks/data/useSession';
 import { useToday } from '../../hooks/data/useToday';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAdjustmentDivision } from './useAdjustmentDivision';
@@ -42,7 +40,6 @@ export function useProductForm(data: RecordFormData<Product>): {
 } {
   const { id, record: product, initialName } = data;
   const { t } = useTranslation();
-  const { member } = useSession();
   const { formatNumberInput } = useFormatters();
   const saveWrites = useSaveWrites();
   const chooseDivision = useAdjustmentDivision();
@@ -87,13 +84,8 @@ export function useProductForm(data: RecordFormData<Product>): {
   };
 
   const saveProduct = async (formFields: ProductFormFields): Promise<void> => {
-    const { openingStock, minPrice, maxPrice, ...fields } = formFields;
-    // Staff send no limits, so that their Save is not refused if the owner has changed them meanwhile.
-    const priceLimits = isOwner(member) ? { minPrice, maxPrice } : {};
-    await saveWrites([
-      buildRecordWrite('product', data, { ...fields, ...priceLimits }),
-      ...buildOpeningStockWrites(formFields),
-    ]);
+    const { openingStock, ...fields } = formFields;
+    await saveWrites([buildRecordWrite('product', data, fields), ...buildOpeningStockWrites(formFields)]);
   };
 
   return { form, saveProduct };

@@ -37,7 +37,13 @@ function WorkerForm({ data }: { data: RecordFormData<WorkerWithWages> }): ReactE
   const today = useToday();
   const saveWrites = useSaveWrites();
   const isOpeningLocked = useRecordUsage('worker', worker?.id).data?.hasClosedEntries;
-  const rejectedChange = useQueue().items.find(({ id, rejection }) => rejection && id === worker?.changeId);
+  // A fix corrects the latest of the rejected pay terms.
+  const rejectedChange = useQueue()
+    .items.filter(
+      ({ record, status, effectiveFrom }) =>
+        record.id === worker?.id && status !== 'pending' && effectiveFrom,
+    )
+    .at(-1);
 
   /** The worker's own rate on their current basis, and otherwise the default tariff. */
   const getSuggestedRate = (basis: PayBasis): string =>
@@ -69,7 +75,12 @@ function WorkerForm({ data }: { data: RecordFormData<WorkerWithWages> }): ReactE
   };
 
   const saveWorker = async (fields: WorkerFields): Promise<void> => {
-    await saveWrites([buildRecordWrite('worker', data, fields)]);
+    const hasNewTerms =
+      fields.payBasis !== worker?.payBasis ||
+      fields.rate !== worker.rate ||
+      form.getValues('effectiveFrom') !== today;
+    // `effectiveFrom` applies only to the terms that are sent with it.
+    await saveWrites([buildRecordWrite('worker', data, fields, hasNewTerms ? ['payBasis', 'rate'] : [])]);
   };
 
   return (

@@ -26,20 +26,21 @@ export function listChangedFields(before: object, after: object): string[] {
     .map(([fieldName]) => fieldName);
 }
 
+function listChangedWritableFields(before: AnyRecord, after: AnyRecord, { member }: RuleContext): string[] {
+  return listChangedFields(getWritableFields(before, member), getWritableFields(after, member));
+}
+
 function isRejectedCreate(row: RecordRow): boolean {
   return row.syncState?.isCounted === false;
 }
 
 function planCreate(write: CreateWrite, context: RuleContext): PlannedChange[] {
-  const { row, member } = context;
+  const { row } = context;
   const record = getRecordRules(write.entity).createRecord(write.input, context);
   if (!row) return [{ action: 'create', record }];
 
   // A double tap on Save repeats the same input.
-  const fieldNames = listChangedFields(
-    getWritableFields(row.record, member),
-    getWritableFields(record, member),
-  );
+  const fieldNames = listChangedWritableFields(row.record, record, context);
   if (fieldNames.length === 0) return [];
   throw new Error(`${write.entity} ${row.id} already exists with different ${fieldNames.join(', ')}`);
 }
@@ -67,6 +68,8 @@ function planEdit(
   // A record that the server has not accepted has version 0, which is no base.
   const baseVersion = write.baseVersion || before.version || undefined;
   if (isEntry(before)) {
+    // An entry's edit sends every field, so an empty one would revert another phone's edit.
+    if (listChangedWritableFields(before, record, context).length === 0) return [];
     const previousDate = isEntry(record) && record.date !== before.date ? before.date : undefined;
     return [{ action: 'update', record, baseVersion, previousDate }];
   }
