@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { expectsWorkedDays, moveRangeEnd, planAttendanceMarks, planAttendanceToggle } from '../src';
+import {
+  expectsWorkedDays,
+  listDuplicateWorkerIds,
+  moveRangeEnd,
+  planAttendanceMarks,
+  planAttendanceToggle,
+} from '../src';
 import { buildEntry, buildWorker, createTestId } from './builders';
 
 const [guardId, cookId] = [createTestId(), createTestId()];
@@ -41,6 +47,20 @@ describe('planAttendanceMarks', () => {
   });
 });
 
+describe('listDuplicateWorkerIds', () => {
+  it('lists a worker whose mark moves to a date on which they are marked', () => {
+    const mark = { ...buildMark([guardId]), date: '2026-03-09' };
+
+    expect(listDuplicateWorkerIds({ ...mark, date: DATE }, [mark, buildMark([guardId])])).toEqual([guardId]);
+  });
+
+  it('ignores a worker who was marked twice before the edit', () => {
+    const mark = buildMark([guardId]);
+
+    expect(listDuplicateWorkerIds(mark, [mark, buildMark([guardId])])).toEqual([]);
+  });
+});
+
 describe('planAttendanceToggle', () => {
   it('marks a date on which only others are marked', () => {
     expect(planAttendanceToggle(guardId, DATE, [buildMark([cookId])])).toEqual({ action: 'mark' });
@@ -51,7 +71,7 @@ describe('planAttendanceToggle', () => {
 
     expect(planAttendanceToggle(guardId, DATE, [mark])).toEqual({
       action: 'unmark',
-      removals: [{ entryId: mark.id, remainingWorkerIds: [cookId] }],
+      removals: [{ entryId: mark.id, division: 'quarry', remainingWorkerIds: [cookId] }],
     });
   });
 

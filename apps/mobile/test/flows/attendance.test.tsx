@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createPhone,
@@ -29,6 +29,17 @@ async function openGuardCalendar(phone) {
   await tap('Guard');
   await tap('Days');
   await screen.findByText('Days worked');
+}
+
+async function openGuardCalendarAsForeman(phone) {
+  await openWorkerList(phone, phone.api.addStaff({ quarry: { create: true, edit: true } }));
+  await tap('Guard');
+  await screen.findByText('Days in your divisions');
+}
+
+/** Presses each day before the previous one is saved. */
+function tapDaysAtOnce(dayLabels) {
+  return act(async () => dayLabels.forEach((label) => fireEvent.press(screen.getByLabelText(label))));
 }
 
 function waitForServerEntries(phone, expected) {
@@ -79,6 +90,22 @@ describe('the attendance form', () => {
     expect(await screen.findByText('Already marked for this day: Cook')).toBeOnTheScreen();
   });
 
+  it('saves an edit of a day that two phones both marked', async () => {
+    const { phone, guardId, cookId, addWork } = createQuarry();
+    addWork('attendance', '2026-04-10', [guardId, cookId]);
+    addWork('attendance', '2026-04-10', [cookId]);
+    await openWorkerList(phone);
+    await tap('Guard');
+    await tap('Attendance');
+
+    await tap('Edit');
+    await screen.findByText('2 chosen');
+    await tap('Guard');
+    await tap('Save');
+
+    await waitForServerEntries(phone, [{ workerIds: [cookId] }, { workerIds: [cookId] }]);
+  });
+
   it('lets a foreman mark days in their own division', async () => {
     const { phone, guardId } = createQuarry();
     await openWorkerList(phone, phone.api.addStaff({ crusher: { create: true } }));
@@ -111,6 +138,59 @@ describe('a worker’s calendar', () => {
     await tap('10 April');
 
     await waitForServerEntries(phone, [{ division: 'quarry', date: '2026-04-10', workerIds: [guardId] }]);
+  });
+
+  it('marks every day of a quick series of taps', async () => {
+    const { phone } = createQuarry();
+    await openGuardCalendar(phone);
+
+    await tapDaysAtOnce(['8 April', '9 April', '10 April']);
+
+    await waitForServerEntries(phone, [
+      { date: '2026-04-08' },
+      { date: '2026-04-09' },
+      { date: '2026-04-10' },
+    ]);
+  });
+
+  it('marks a day once on a double tap', async () => {
+    const { phone } = createQuarry();
+    await openGuardCalendar(phone);
+
+    await tapDaysAtOnce(['8 April', '8 April']);
+    await screen.findByRole('checkbox', { name: '8 April', checked: true });
+    await tap('9 April');
+
+    await waitForServerEntries(phone, [{ date: '2026-04-08', deleted: false }, { date: '2026-04-09' }]);
+  });
+
+  it('warns a member without delete before a mark that they cannot remove', async () => {
+    const { phone } = createQuarry();
+    await openGuardCalendarAsForeman(phone);
+
+    await tap('10 April');
+
+    expect(await screen.findByText(/You will not be able to unmark it/)).toBeOnTheScreen();
+  });
+
+  it('saves the mark that a member without delete confirms', async () => {
+    const { phone } = createQuarry();
+    await openGuardCalendarAsForeman(phone);
+
+    await tap('10 April');
+    await tap('Mark');
+
+    await waitForServerEntries(phone, [{ date: '2026-04-10' }]);
+  });
+
+  it('names the grant that unmarking a day needs', async () => {
+    const { phone, guardId, addWork } = createQuarry();
+    addWork('attendance', '2026-04-10', [guardId]);
+    await openGuardCalendarAsForeman(phone);
+
+    await tap('10 April');
+
+    expect(await screen.findByText(/needs the “Delete” permission in Quarry/)).toBeOnTheScreen();
   });
 
   it('unmarks one worker and keeps the others on the entry', async () => {

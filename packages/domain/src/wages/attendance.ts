@@ -1,4 +1,5 @@
 import { getMonthRange, listDates, type DateRange } from '../dates';
+import type { Division } from '../model/business';
 import type { Entry } from '../model/entry';
 import type { Worker } from '../model/masterRecords';
 import { getPayTerms } from './payTerms';
@@ -7,8 +8,9 @@ import { getPayTerms } from './payTerms';
 export const MAX_ATTENDANCE_DAY_COUNT = 31;
 
 export type AttendanceMark = Pick<Entry, 'date' | 'workerIds'>;
+type IdentifiedMark = AttendanceMark & Pick<Entry, 'id'>;
 
-export function listMarkedWorkerIds(marks: readonly AttendanceMark[], date: string): string[] {
+function listMarkedWorkerIds(marks: readonly AttendanceMark[], date: string): string[] {
   return marks.filter((mark) => mark.date === date).flatMap(({ workerIds }) => workerIds);
 }
 
@@ -25,6 +27,20 @@ export function planAttendanceMarks(
   });
 }
 
+/**
+ * Returns the workers whom `mark` adds to a date on which another of `storedMarks` has them. Two offline phones
+ * can each have marked a day, so a worker whom the stored version of `mark` has on that date is not added.
+ */
+export function listDuplicateWorkerIds(
+  mark: IdentifiedMark,
+  storedMarks: readonly IdentifiedMark[],
+): string[] {
+  const ownMarks = storedMarks.filter(({ id }) => id === mark.id);
+  const keptIds = listMarkedWorkerIds(ownMarks, mark.date);
+  const markedIds = listMarkedWorkerIds(storedMarks, mark.date);
+  return mark.workerIds.filter((workerId) => markedIds.includes(workerId) && !keptIds.includes(workerId));
+}
+
 export function countWorkerDays(marks: readonly AttendanceMark[]): number {
   return marks.reduce((dayCount, { workerIds }) => dayCount + workerIds.length, 0);
 }
@@ -36,8 +52,13 @@ export function listOtherWork(workEntries: readonly Entry[]): Entry[] {
 
 export interface AttendanceRemoval {
   entryId: string;
+  division: Division;
   /** The entry is deleted if this is empty. */
   remainingWorkerIds: string[];
+}
+
+export function getRemovalGrant({ remainingWorkerIds }: AttendanceRemoval): 'edit' | 'delete' {
+  return remainingWorkerIds.length === 0 ? 'delete' : 'edit';
 }
 
 export type AttendanceToggle =
@@ -58,8 +79,9 @@ export function planAttendanceToggle(
   if (otherWork) return { action: 'refuse', otherWork };
 
   // Two offline phones can each have marked the day.
-  const removals = dayEntries.map(({ id, workerIds }) => ({
+  const removals = dayEntries.map(({ id, division, workerIds }) => ({
     entryId: id,
+    division,
     remainingWorkerIds: workerIds.filter((otherId) => otherId !== workerId),
   }));
   return { action: 'unmark', removals };

@@ -29,6 +29,8 @@ import type { WorkerWithWages } from '../../hooks/data/useWorkers';
 import { useAttendanceDivisions } from './useAttendanceDivisions';
 import { useDayToggle } from './useDayToggle';
 
+const UNMARK_GRANTS = ['edit', 'delete'] as const;
+
 export interface WorkerMonthProps extends MonthStepperProps {
   worker: WorkerWithWages;
 }
@@ -47,8 +49,8 @@ export function AttendanceCalendar({ worker, month, onMonthChange }: WorkerMonth
   const workEntries = query.data ?? [];
   const workedDates = [...new Set(workEntries.map(({ date }) => date))];
   const toggleDay = useDayToggle(worker, workEntries, division);
-  const canCorrect =
-    !worker.deleted && (division !== undefined || getGrantedDivisions(member, 'edit').length > 0);
+  const canUnmark = UNMARK_GRANTS.some((grant) => getGrantedDivisions(member, grant).length > 0);
+  const canCorrect = !worker.deleted && (division !== undefined || canUnmark);
   const { fromDate } = getMonthRange(month);
 
   return (

@@ -1,11 +1,11 @@
-import { listMarkedWorkerIds } from '@toshdaftar/domain';
+import { listDuplicateWorkerIds } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EntryFormScreen } from '../../components/entries/EntryFormScreen';
 import { buildEntryWrite, useEntryForm, type ParsedEntry } from '../../components/entries/useEntryForm';
-import type { SubmitFields } from '../../components/forms/useFormSubmission';
+import { FormFieldError, type SubmitFields } from '../../components/forms/useFormSubmission';
 import { getInitialWorkValues } from '../../components/work/workForm';
 import type { WorkFormData } from '../../components/work/WorkFormLoader';
 import { WorkerListField } from '../../components/workerPicker/WorkerListField';
@@ -24,16 +24,12 @@ export function EditAttendanceForm({ data }: { data: WorkFormData }): ReactEleme
   const dayMarks = useAttendanceEntries({ fromDate: date, toDate: date }).data ?? [];
 
   const saveUnlessDuplicate: SubmitFields<ParsedEntry> = async (fields) => {
-    const markedIds = listMarkedWorkerIds(
-      dayMarks.filter(({ id }) => id !== data.id),
-      date,
+    const duplicateNames = listDuplicateWorkerIds({ ...fields, id: data.id }, dayMarks).map(
+      (id) => names[id],
     );
-    const duplicateNames = fields.workerIds.filter((id) => markedIds.includes(id)).map((id) => names[id]);
     if (duplicateNames.length > 0) {
-      form.setError('workerIds', {
-        message: t('attendance.duplicateMarks', { names: duplicateNames.join(', ') }),
-      });
-      return 'cancelled';
+      const message = t('attendance.duplicateMarks', { names: duplicateNames.join(', ') });
+      throw new FormFieldError('workerIds', message);
     }
     await saveWrites([buildEntryWrite(data, fields)]);
   };
