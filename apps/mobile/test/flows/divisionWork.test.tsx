@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPhone, fill, openNewEntry, startSignedIn, tap, waitForFigure } from '../support/renderApp';
+import { selectOption } from '../support/selectOption';
 import { addNote, createWorkPhone, waitForInputValue, waitForServerEntries } from '../support/workFlows';
 
 async function openProductionForm(arrangeServer = () => {}) {
@@ -42,8 +43,7 @@ describe('the production form', () => {
 
   it('saves bulk output with the stone used', async () => {
     const { phone, gravel } = await openProductionForm();
-    await tap('Unit, Bags');
-    await tap('Tonnes');
+    await selectOption('Unit', 'Tonnes');
 
     await fill('Quantity', '20');
     await tap('Add the stone used');
@@ -165,8 +165,9 @@ describe('the worker picker', () => {
 });
 
 describe('the quarry operation form', () => {
-  async function openOperationForm(kindLabel) {
+  async function openOperationForm(kindLabel, arrangeServer = () => {}) {
     const fixture = createWorkPhone();
+    arrangeServer(fixture.phone.api);
     await startSignedIn(fixture.phone);
     await tap('Quarry');
     await openNewEntry(kindLabel);
@@ -206,6 +207,39 @@ describe('the quarry operation form', () => {
     await tap('Save');
 
     await waitForServerEntries(phone, 'loading', [{ productId: null, qty: null, tonnes: null }]);
+  });
+
+  it('drops a quantity without a product when the type no longer needs one', async () => {
+    const { phone } = await openOperationForm('Extraction');
+    await fill('Quantity', '96');
+    await tap('Akmal');
+
+    await tap('Blasting');
+    await tap('Save');
+
+    await waitForServerEntries(phone, 'blasting', [{ productId: null, qty: null }]);
+  });
+
+  it('drops a service when a loading becomes an extraction', async () => {
+    await openOperationForm('Loading', (api) =>
+      api.addRecord('product', { name: 'Haulage', tracksStock: false }),
+    );
+    await tap('Haulage');
+
+    await tap('Extraction');
+
+    expect(screen.queryByText('Haulage')).toBeNull();
+  });
+
+  it('saves trips that were stepped back to zero', async () => {
+    const { phone } = await openOperationForm('Loading');
+    await tap('Akmal');
+
+    await tap('Increase');
+    await tap('Decrease');
+    await tap('Save');
+
+    await waitForServerEntries(phone, 'loading', [{ trips: 0 }]);
   });
 });
 

@@ -1,5 +1,6 @@
 import {
   ENTRY_KIND_RULES,
+  isProductInDivision,
   type Entry,
   type PaymentMode,
   type Product,
@@ -42,15 +43,18 @@ export interface WorkFormProps {
 
 type ProductValues = Pick<WorkFormValues, 'productId' | 'unit' | 'bagKg' | 'density'>;
 
-/** Returns the products that a form offers. A service can be sold or loaded, but not mined or made. */
+/** A service can be sold or loaded, but not mined or made. */
+export function acceptsServices(kind: Entry['kind']): boolean {
+  return kind === 'sale' || kind === 'loading';
+}
+
 export function getOfferedProducts(
   products: readonly ProductWithStock[] | undefined,
   { kind, division }: Pick<Entry, 'kind' | 'division'>,
   selectedId: string | null = null,
 ): ProductWithStock[] {
-  const acceptsServices = kind === 'sale' || kind === 'loading';
-  const isOffered = ({ divisionIds, tracksStock }: Product): boolean =>
-    (divisionIds.length === 0 || divisionIds.includes(division)) && (tracksStock || acceptsServices);
+  const isOffered = (product: Product): boolean =>
+    isProductInDivision(product, division) && (product.tracksStock || acceptsServices(kind));
   return getSelectableRecords(products, [selectedId]).filter(
     (product) => product.id === selectedId || isOffered(product),
   );
