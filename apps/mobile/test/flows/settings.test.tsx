@@ -63,6 +63,17 @@ describe('settings', () => {
     expect(await screen.findByText('Per tonne: 5 000')).toBeOnTheScreen();
   });
 
+  it('removes a wage tariff that is cleared', async () => {
+    const phone = createPhone();
+    phone.api.updateBusiness({ defaultRates: { tonne: 5_000 } });
+    await openSettings(phone, 'Wage tariffs');
+
+    await fill('Per tonne', '');
+    await tap('Save');
+
+    expect(await screen.findByText('Not set')).toBeOnTheScreen();
+  });
+
   it('saves price limits while offline', async () => {
     const phone = createPhoneWithProduct();
     await openSettings(phone, 'Powder');
@@ -71,7 +82,7 @@ describe('settings', () => {
     await fill('Maximum price', '12000');
     await tap('Save');
 
-    expect(await screen.findByText('8 000–12 000 per bag')).toBeOnTheScreen();
+    expect(await screen.findByText('8 000 – 12 000 per bag')).toBeOnTheScreen();
   });
 
   it('refuses a maximum price below the minimum', async () => {

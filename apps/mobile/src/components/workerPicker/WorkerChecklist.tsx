@@ -18,7 +18,7 @@ interface WorkerChecklistProps {
   onCreateStart?: () => void;
 }
 
-function WorkerRow({
+function WorkerCheckRow({
   worker,
   selection,
 }: {
@@ -64,11 +64,11 @@ export function WorkerChecklist({ selection, onCreateStart }: WorkerChecklistPro
       {workers.length === 0 ? (
         <EmptyState
           icon="hammer-outline"
-          title={t('workerPicker.emptyTitle')}
+          title={t('workers.emptyTitle')}
           message={t(creation ? 'common.noOptionsAdd' : 'common.noOptionsAskOwner')}
         />
       ) : (
-        <SearchInput label={t('workerPicker.search')} value={query} onChange={setQuery} />
+        <SearchInput label={t('workers.search')} value={query} onChange={setQuery} />
       )}
       {workers.length > 0 && matches.length === 0 && <NoMatchState onClear={() => setQuery('')} />}
       {[...groupBy(matches, ({ divisionId }) => divisionId)].map(([division, divisionWorkers]) => (
@@ -78,7 +78,7 @@ export function WorkerChecklist({ selection, onCreateStart }: WorkerChecklistPro
           </AppText>
           <RowGroup>
             {divisionWorkers.map((worker) => (
-              <WorkerRow key={worker.id} worker={worker} selection={selection} />
+              <WorkerCheckRow key={worker.id} worker={worker} selection={selection} />
             ))}
           </RowGroup>
         </Stack>

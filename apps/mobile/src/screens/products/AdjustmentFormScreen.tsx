@@ -19,7 +19,7 @@ import { useStockText } from '../../components/work/useStockText';
 import { useProducts, type ProductWithStock } from '../../hooks/data/useProducts';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
-import { CountComparison, StockAfterTotal } from './AdjustmentPreview';
+import { AdjustedStockTotal, CountComparison } from './AdjustmentPreview';
 import { useAdjustmentForm, type AdjustmentForm } from './useAdjustmentForm';
 
 const SUGGESTED_REASONS = {
@@ -89,7 +89,7 @@ function AdjustmentEditor({ data, initialProducts, initialProductId }: Adjustmen
       data={data}
       title={t('products.adjustment.title')}
       onSubmit={saveAdjustment}
-      total={previewProps && <StockAfterTotal {...previewProps} />}
+      total={previewProps && <AdjustedStockTotal {...previewProps} />}
     >
       <RecentChipsField
         control={control}

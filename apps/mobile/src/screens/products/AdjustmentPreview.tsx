@@ -9,11 +9,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTotal } from '../../components/forms/FormTotal';
 import { useTypedNumber } from '../../components/forms/useTypedNumber';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { joinDetails } from '../../components/lists/joinDetails';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { StockAfterFigure } from '../../components/work/StockAfterFigure';
 import { useBookStock } from '../../hooks/data/useBookStock';
 import { useToday } from '../../hooks/data/useToday';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -49,20 +49,8 @@ function useStockPreview({ control, productId, entryId }: PreviewProps): StockPr
   return { ...stock, stockChange, stockAfter: sumQuantities([currentStock, stockChange ?? 0]) };
 }
 
-/** Shows beside Save what the stock becomes. */
-export function StockAfterTotal(props: PreviewProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatNumber, getUnitSymbol } = useFormatters();
-  const preview = useStockPreview(props);
-  if (!preview) return null;
-  return (
-    <FormTotal
-      label={t('crusher.stockAfter')}
-      value={formatNumber(preview.stockAfter)}
-      unit={getUnitSymbol(preview.stockUnit)}
-      tone={preview.stockAfter < 0 ? 'negative' : undefined}
-    />
-  );
+export function AdjustedStockTotal(props: PreviewProps): ReactElement {
+  return <StockAfterFigure preview={useStockPreview(props)} />;
 }
 
 /** Sets a count against the books. */

@@ -83,13 +83,21 @@ export function StockMovements({
   );
 }
 
+function ServiceSaleRow({ entry }: { entry: LedgerEntry }): ReactElement {
+  const { date, qty, unit } = entry;
+  const { formatQuantity, formatShortDate } = useFormatters();
+  const quantity = qty !== null && unit !== null && formatQuantity(qty, unit);
+  return <EntryRow entry={entry} subtitle={joinDetails([formatShortDate(date), quantity])} />;
+}
+
 /** A service has no stock to move, so its sales are listed instead. */
 export function ServiceSales({ product }: { product: ProductWithStock }): ReactElement {
   const { t } = useTranslation();
   return (
     <EntryList
       query={useLedgerEntries({ ledger: 'income', subjectId: product.id })}
-      grouping="day"
+      grouping="month"
+      renderRow={(entry) => <ServiceSaleRow entry={entry} />}
       header={<ProductSummary product={product} />}
       emptyState={
         <EmptyState
