@@ -76,6 +76,28 @@ test('the first worker', async ({ phone, emptyOwner, capture, t }) => {
   await capture('attendance-form-edit');
 });
 
+test('a worker with 12-digit figures', async ({ phone, emptyOwner, capture, t }) => {
+  const { id, name } = await emptyOwner.addRecord('worker', {
+    name: 'Yusuf Karimov',
+    payBasis: 'daily',
+    rate: 999_999_999_999,
+    openingUnpaid: -111_111_111_111,
+  });
+  await emptyOwner.addRecord('entry', { kind: 'attendance', division: 'quarry', workerIds: [id] });
+  await phone.signIn(emptyOwner);
+  await phone.openFromMore(t('more.workers'));
+  await expect(phone.getRow(name)).toBeVisible();
+  await capture('workers-list-long-figures');
+  await phone.tap(name);
+  await expect(phone.getByText(t('workers.broughtForward'))).toBeVisible();
+  await capture('workers-detail-long-figures');
+  await scrollToTop(phone.getByText(t('workers.broughtForward')));
+  await capture('workers-month-long-figures');
+  await phone.tap(t('workers.payWage'));
+  await phone.tap(t('common.save'));
+  await capture('workers-wage-payment-errors');
+});
+
 test('workers as a foreman sees them', async ({ phone, foreman, capture, t }) => {
   await phone.signIn(foreman);
   await phone.openFromMore(t('more.workers'));
