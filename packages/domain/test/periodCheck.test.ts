@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { checkPeriodData } from '../src';
+import { checkPeriodData, listApprovableEntryIds } from '../src';
 import { buildOwner, buildStaff, buildWorker } from './builders';
 import { buildSampleEntry, gravel, products, sand } from './sampleEntries';
 
@@ -142,5 +142,17 @@ describe('warnings', () => {
     expect(checkPeriod({ earlierOpenMonths: ['2026-02'] }).warnings).toEqual([
       { code: 'earlier_period_open', entity: 'period', entityId: 'quarry_2026-02' },
     ]);
+  });
+});
+
+describe('listApprovableEntryIds', () => {
+  it.each(['missing_worker', 'pending_entry'])('leaves out a sale that also has the problem %s', (code) => {
+    const problems = [
+      { code: 'price_limit', entity: 'entry', entityId: 'first' },
+      { code: 'price_limit', entity: 'entry', entityId: 'second' },
+      { code, entity: 'entry', entityId: 'second' },
+    ];
+
+    expect(listApprovableEntryIds(problems)).toEqual(['first']);
   });
 });

@@ -129,6 +129,25 @@ describe('Check data', () => {
     expect(await screen.findByText('Checked')).toBeOnTheScreen();
   });
 
+  it('offers no approval of a sale that has a rejected edit, which it would send again', async () => {
+    const { api } = await openClosePeriod((quarry) => {
+      quarry.addSale(10);
+      quarry.api.updateRecord('product', quarry.product.id, { maxPrice: 60_000 });
+    });
+    await checkData();
+    api.failOnce(/PATCH \/entries/, respondWithError('limit_exceeded'));
+    await tap('Price is above the maximum');
+    await tap('Edit');
+    await fill('Trips', '9');
+    await tap('Save sale');
+    await screen.findByLabelText('Discard');
+
+    await tap('Back');
+
+    await screen.findByText('Entry was rejected');
+    expect(screen.queryByText('Approve')).not.toBeOnTheScreen();
+  });
+
   it('first sends an entry that is waiting on this phone', async () => {
     const { phone, api } = createQuarry();
     await startSignedIn(phone);

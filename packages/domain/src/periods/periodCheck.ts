@@ -1,4 +1,5 @@
 import { hasGrant } from '../access/permissions';
+import { groupBy } from '../collections';
 import { getMonthRange } from '../dates';
 import { requiresWorker } from '../entries/kindRules';
 import { findPriceViolation } from '../entries/priceLimits';
@@ -139,4 +140,14 @@ export function checkPeriodData(input: PeriodCheckInput): PeriodFindings {
       ...findEarlierOpenPeriods(input),
     ],
   };
+}
+
+/**
+ * Returns the sales whose only problem is their price. An approval saves the whole sale, so it would be refused
+ * for one without a worker, and would replace or resend an unsent change to it.
+ */
+export function listApprovableEntryIds(problems: readonly PeriodProblem[]): string[] {
+  return [...groupBy(problems, ({ entityId }) => entityId)]
+    .filter(([, entityProblems]) => entityProblems.every(({ code }) => code === 'price_limit'))
+    .map(([entityId]) => entityId);
 }

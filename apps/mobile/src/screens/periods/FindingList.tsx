@@ -1,4 +1,10 @@
-import { groupBy, type PeriodFindings, type PeriodProblem, type PeriodWarning } from '@toshdaftar/domain';
+import {
+  groupBy,
+  listApprovableEntryIds,
+  type PeriodFindings,
+  type PeriodProblem,
+  type PeriodWarning,
+} from '@toshdaftar/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -57,14 +63,6 @@ function FindingGroup<Item extends Finding>({
       )}
     </>
   );
-}
-
-/** A sale that also lacks a worker cannot be saved, and so not approved, until that is fixed. */
-function listApprovableEntryIds(problems: readonly PeriodProblem[]): string[] {
-  const listIds = (code: PeriodProblem['code']): string[] =>
-    problems.filter((problem) => problem.code === code).map(({ entityId }) => entityId);
-  const invalidIds = new Set(listIds('missing_worker'));
-  return listIds('price_limit').filter((id) => !invalidIds.has(id));
 }
 
 interface FindingListProps {

@@ -81,7 +81,7 @@ function PriceLimitRow({ problem, approveButton }: ProblemRowProps): ReactElemen
         icon="pricetag-outline"
         title={t(violation ? `periods.problems.${violation}` : 'errors.price_limit')}
       />
-      <View style={styles.approval}>
+      <View style={[styles.underRow, styles.approval]}>
         <View>
           {sale?.price && sale.unit ? (
             <AppText variant="control">{formatPrice(sale.price, sale.unit)}</AppText>
@@ -125,14 +125,19 @@ function OtherPhoneRow({ problem: { entityId: uid } }: ProblemRowProps): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <ListRow
-      icon="phone-portrait-outline"
-      tone="negative"
-      title={t('periods.problems.otherPhone')}
-      subtitle={useRecordNames()[uid]}
-      lineCount={2}
-      onPress={() => navigation.navigate('StaffDetail', { uid })}
-    />
+    <>
+      <ListRow
+        icon="phone-portrait-outline"
+        tone="negative"
+        title={t('periods.problems.otherPhone')}
+        subtitle={useRecordNames()[uid]}
+        lineCount={2}
+        onPress={() => navigation.navigate('StaffDetail', { uid })}
+      />
+      <AppText variant="secondary" style={styles.underRow}>
+        {t('periods.otherPhoneHint')}
+      </AppText>
+    </>
   );
 }
 
@@ -154,6 +159,7 @@ export function ProblemRow(props: ProblemRowProps): ReactElement {
 const TEXT_INDENT = 64;
 
 const styles = StyleSheet.create({
+  underRow: { paddingLeft: TEXT_INDENT, paddingRight: SPACING.md, paddingBottom: SPACING.md },
   approveButton: { minWidth: 96 },
   approval: {
     flexDirection: 'row',
@@ -161,8 +167,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    paddingLeft: TEXT_INDENT,
-    paddingRight: SPACING.md,
-    paddingBottom: SPACING.md,
   },
 });
