@@ -41,6 +41,8 @@ export interface LogItemDescription {
   title: string;
   authorName: string;
   actionLabel: string;
+  /** The `date` of the record if it is an entry. */
+  entryDate: string | null;
   marks: { type: LogMarkType; label: string }[];
   /** The changed fields, most important first. */
   changes: FieldChange[];
@@ -135,6 +137,13 @@ function getTitle(item: TypedLogItem, values: FieldValues, { t, formatters }: Lo
   return joinDetails([kindLabel, values.name?.text]);
 }
 
+function getActionLabel({ entity, action, before, after }: TypedLogItem, { t }: LogTextContext): string {
+  if (entity !== 'period') return t(`changeLog.actions.${action}`);
+  // Any member's entry has this effect, and "Open" beside their name would read as a reopening.
+  if (before?.status === 'checked' && after.status === 'open') return t('changeLog.checkExpired');
+  return t(`periods.statuses.${after.status}`);
+}
+
 /** An edit that leaves the price terms alone keeps an earlier approval, and is not a new one. */
 function isNewPriceOverride(before: Entry | null, after: Entry): boolean {
   if (!after.priceOverride) return false;
@@ -160,9 +169,8 @@ export function describeLogItem(logItem: LogItem, context: LogTextContext): LogI
   return {
     title: getTitle(item, { ...oldValues, ...newValues }, context),
     authorName: getRecordName(item.uid, context),
-    actionLabel: t(
-      item.entity === 'period' ? `periods.statuses.${item.after.status}` : `changeLog.actions.${item.action}`,
-    ),
+    actionLabel: getActionLabel(item, context),
+    entryDate: item.entity === 'entry' ? item.after.date : null,
     marks: listMarkTypes(item).map((type) => ({ type, label: t(`changeLog.marks.${type}`) })),
     changes: fields.filter(({ isChanged }) => isChanged),
     fields,

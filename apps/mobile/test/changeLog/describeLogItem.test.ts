@@ -149,6 +149,18 @@ describe('describeLogItem', () => {
   });
 });
 
+describe('the action of a period’s log item', () => {
+  it.each([
+    ['checked', 'closed', 'Closed'],
+    ['closed', 'open', 'Open'],
+    ['checked', 'open', 'Needs a new check'],
+  ])('from %s to %s is "%s"', (oldStatus, status, expectedLabel) => {
+    const { actionLabel } = describeEdit('period', { ...closedPeriod, status: oldStatus }, { status });
+
+    expect(actionLabel).toBe(expectedLabel);
+  });
+});
+
 describe('the marks of a log item', () => {
   const approvedSale = { ...sale, priceOverride: true };
 

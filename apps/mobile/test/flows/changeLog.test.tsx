@@ -51,6 +51,13 @@ describe('the change log', () => {
     expect(screen.getByText('500 000 → 600 000')).toBeOnTheScreen();
   });
 
+  it('gives the date of an entry only where it is not the day of the change', async () => {
+    await openChangeLog();
+
+    await screen.findByText('14:30 · Edited · Jasur');
+    expect(screen.getAllByText('15.04.2026')).toHaveLength(1);
+  });
+
   it.each([
     { filter: 'Person', option: 'Jasur', expectedCaption: '14:30 · Edited · Jasur' },
     { filter: 'Record', option: 'Account', expectedCaption: '12:00 · Added · Owner' },

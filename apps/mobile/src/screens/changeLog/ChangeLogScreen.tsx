@@ -35,6 +35,7 @@ export function ChangeLogScreen({ route }: ScreenProps<'ChangeLog'>): ReactEleme
   const { entityId, uid } = route.params ?? {};
   const { t } = useTranslation();
   const { timeZone } = useSession().business;
+  const { isOnline } = useSyncStatus();
   const { formatRelativeDate } = useFormatters();
   const openLoggedRecord = useOpenLoggedRecord();
   const { openSheet, sheetProps } = useSheet();
@@ -43,6 +44,7 @@ export function ChangeLogScreen({ route }: ScreenProps<'ChangeLog'>): ReactEleme
   const { dates, ...fieldFilter } = choices;
   const query = useLogItems({ ...fieldFilter, ...dates, entityId });
   const isWholeLog = entityId === undefined;
+  const isOutdated = query.data !== undefined && (!isOnline || query.isRefetchError);
 
   const itemsByDate = groupBy(query.data ?? [], ({ at }) => getDateInTimeZone(new Date(at), timeZone));
   const sections = [...itemsByDate].map(([date, items]) => ({
@@ -75,10 +77,12 @@ export function ChangeLogScreen({ route }: ScreenProps<'ChangeLog'>): ReactEleme
           />
         )}
         header={
-          <>
-            {isWholeLog && <LogFilters choices={choices} onChange={setChoices} />}
-            {!query.isFetchNextPageError && <ServerQueryNotice query={query} />}
-          </>
+          (isWholeLog || isOutdated) && (
+            <>
+              {isWholeLog && <LogFilters choices={choices} onChange={setChoices} />}
+              {isOutdated && <ServerQueryNotice query={query} />}
+            </>
+          )
         }
         placeholder={query.data ? emptyState : <ServerQueryPlaceholder query={query} />}
         footer={query.hasNextPage && <NextPageState query={query} />}

@@ -1,3 +1,4 @@
+import { getDateInTimeZone } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,9 +10,10 @@ import type { IconAppearance } from '../../components/basics/IconTile';
 import { Touchable } from '../../components/basics/Touchable';
 import { joinDetails } from '../../components/lists/joinDetails';
 import { ListRow } from '../../components/lists/ListRow';
+import { useSession } from '../../hooks/data/useSession';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, RADII, SIZES, SPACING } from '../../theme';
-import { ChangeLine } from './ChangeLine';
+import { ChangeLine, ValueLine } from './ChangeLine';
 import { LogMarks } from './LogMarks';
 import { useLogItemDescription } from './useLogItemDescription';
 
@@ -37,8 +39,9 @@ interface LogItemRowProps {
 export function LogItemRow({ item, onOpenRecord, onOpenDetails }: LogItemRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatTime } = useFormatters();
-  const { title, authorName, actionLabel, marks, changes } = useLogItemDescription(item);
+  const { timeZone } = useSession().business;
+  const { formatDate, formatTime } = useFormatters();
+  const { title, authorName, actionLabel, entryDate, marks, changes } = useLogItemDescription(item);
   // The first change to a period is logged as a create, but the user sees a change of status.
   const isPeriod = item.entity === 'period';
   const isEdit = item.action === 'update' || isPeriod;
@@ -46,6 +49,11 @@ export function LogItemRow({ item, onOpenRecord, onOpenDetails }: LogItemRowProp
   const shownChanges = isEdit
     ? changes
     : changes.filter(({ field }) => field !== 'name').slice(0, SUMMARY_FIELD_COUNT);
+  // A change to an earlier day's entry is what an owner looks for, so its date is shown even if it is unchanged.
+  const showsEntryDate =
+    entryDate !== null &&
+    entryDate !== getDateInTimeZone(new Date(item.at), timeZone) &&
+    !shownChanges.some(({ field }) => field === 'date');
 
   return (
     <>
@@ -66,6 +74,9 @@ export function LogItemRow({ item, onOpenRecord, onOpenDetails }: LogItemRowProp
           {shownChanges.map((change) => (
             <ChangeLine key={change.field} change={change} isEdit={isEdit} />
           ))}
+          {showsEntryDate && (
+            <ValueLine label={t('changeLog.fields.entryDate')}>{formatDate(entryDate)}</ValueLine>
+          )}
           {changes.length === 0 && <AppText variant="secondary">{t('changeLog.noChanges')}</AppText>}
           {item.hasConflict && (
             <AppText variant="control" tone="accentText">
