@@ -64,7 +64,7 @@ export function PermissionMatrix(props: PermissionMatrixProps): ReactElement {
   const isInline =
     width / fontScale >= MIN_INLINE_WIDTH &&
     headings.every(({ length }) => length <= MAX_INLINE_HEADING_LENGTH);
-  const cellsStyle = [styles.cells, isInline && styles.inlineCells];
+  const cellsStyle = [styles.cells, isInline ? styles.inlineCells : styles.wideCells];
 
   return (
     <RowGroup>
@@ -105,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
   name: { paddingLeft: 14 },
   nameAbove: { paddingTop: SPACING.sm },
   cells: { flexDirection: 'row' },
+  wideCells: { paddingHorizontal: SPACING.xs },
   inlineCells: { alignSelf: 'flex-end', width: GRANTS.length * SIZES.touchTarget, marginRight: SPACING.sm },
   cell: { flex: 1, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
   box: {

@@ -30,7 +30,7 @@ function MemberRows({ member }: MemberProps): ReactElement {
         value={t(active ? 'staff.active' : 'staff.disabled')}
         tone={active ? 'positive' : 'negative'}
       />
-      <DetailRow label={t('staff.lastSync')} value={formatLastSync(member)} />
+      <DetailRow label={t('staff.lastSync')} value={formatLastSync(member) ?? t('staff.never')} />
       <DetailRow label={t('auth.login')} value={login} />
       {hasTemporaryPassword && (
         <DetailRow label={t('auth.password')} value={t('staff.temporary')} tone="warning" />
@@ -60,7 +60,7 @@ function MemberLinks({ member }: MemberProps): ReactElement {
       <ListRow
         icon="time-outline"
         tone="textSecondary"
-        title={t('records.history')}
+        title={t('staff.accountHistory')}
         onPress={() => navigate('ChangeLog', { entityId: uid })}
       />
     </RowGroup>

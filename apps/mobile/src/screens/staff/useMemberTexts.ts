@@ -14,9 +14,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 interface MemberTexts {
   /** The role, the preset that the permissions match, or else the divisions that the member can view. */
   describeAccess: (member: Member) => string;
-  /** `Today, 14:05` */
-  formatLastSync: (member: Member) => string;
-  /** `Last sync: Today, 14:05` */
+  /** `Today, 14:05`, or `null` if the member has never synced. */
+  formatLastSync: (member: Member) => string | null;
+  /** `Last sync: today, 14:05` */
   describeLastSync: (member: Member) => string;
 }
 
@@ -36,15 +36,18 @@ export function useMemberTexts(): MemberTexts {
     return divisionNames.join(', ') || t('staff.noAccess');
   };
 
-  const formatLastSync = (member: Member): string => {
+  const formatLastSync = (member: Member): string | null => {
     // A phone reports its sync only afterwards, so the server's time for the viewer is one sync behind.
     const lastSyncedAt = member.uid === viewer.uid ? ownLastSyncedAt : member.lastSyncedAt;
-    if (lastSyncedAt === null) return t('staff.never');
-    return `${formatRelativeDate(getDateInTimeZone(new Date(lastSyncedAt), business.timeZone))}, ${formatTime(lastSyncedAt)}`;
+    if (lastSyncedAt === null) return null;
+    const date = getDateInTimeZone(new Date(lastSyncedAt), business.timeZone);
+    return `${formatRelativeDate(date)}, ${formatTime(lastSyncedAt)}`;
   };
 
-  const describeLastSync = (member: Member): string =>
-    t('staff.lastSyncAt', { time: formatLastSync(member) });
+  const describeLastSync = (member: Member): string => {
+    const time = formatLastSync(member)?.replace(/^./, (initial) => initial.toLowerCase());
+    return time === undefined ? t('staff.neverSynced') : t('staff.lastSyncAt', { time });
+  };
 
   return { describeAccess, formatLastSync, describeLastSync };
 }
