@@ -50,7 +50,13 @@ test('staff', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => {
   await phone.setAirplaneMode(true);
   await phone.openFromMore(t('more.staff'));
   await capture('staff-offline');
+  await phone.page.route('**/staff', (route) => route.abort());
   await phone.setAirplaneMode(false);
+  await expect(phone.getByText(t('common.loadFailed'))).toBeVisible();
+  await capture('staff-error');
+  await phone.goBack();
+  await phone.page.unroute('**/staff');
+  await phone.tap(t('more.staff'));
   await expect(phone.getByText(t('staff.emptyTitle'))).toBeVisible();
   await capture('staff-empty');
 
@@ -65,8 +71,12 @@ test('staff', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => {
   await phone.tap(t('staff.createAccount'));
   await capture('staff-form-errors');
   await phone.fill(t('staff.name'), staffName);
-  await phone.fill(t('auth.login'), 'jasur');
+  await phone.fill(t('auth.login'), cashier.login);
   await phone.fill(t('staff.temporaryPassword'), cashier.password.slice(0, 10));
+  await phone.tap(t('staff.createAccount'));
+  await expect(phone.getByText(t('errors.login_taken'))).toBeVisible();
+  await capture('staff-form-login-taken');
+  await phone.fill(t('auth.login'), 'jasur');
   await phone.tap(t('staff.presets.foreman'));
   await phone.getByText(t('staff.enterpriseHint')).scrollIntoViewIfNeeded();
   await capture('staff-form');
@@ -74,9 +84,12 @@ test('staff', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => {
   await expect(phone.getRow('Malika Saidova')).toBeVisible();
   await capture('staff-list');
 
+  await phone.tap(operator.member.name);
+  await capture('staff-detail-disabled');
+  await phone.goBack();
   await phone.tap(staffName);
   await capture('staff-detail');
-  await phone.tap(t('records.history'));
+  await phone.tap(t('staff.accountHistory'));
   await expect(phone.getByText(t('common.today'))).toBeVisible();
   await capture('log-history');
   await phone.tap('jasur');
@@ -97,6 +110,12 @@ test('staff', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => {
   await phone.tap(emptyOwner.member.name);
   await capture('staff-owner');
   await phone.tap(t('more.changePassword'));
+  for (const field of ['currentPassword', 'newPassword', 'repeatedPassword']) {
+    await phone.fill(t(`staff.${field}`), cashier.password);
+  }
+  await phone.tap(t('common.save'));
+  await expect(phone.getByText(t('staff.wrongPassword'))).toBeVisible();
+  await capture('staff-change-password-wrong');
   await phone.setAirplaneMode(true);
   await capture('staff-change-password-offline');
 });
@@ -108,6 +127,10 @@ test('change log', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => 
     { name: values.staffName },
   );
   const { month, sales } = await addSalesWithProblems(emptyOwner, values);
+  await emptyOwner.updateRecord('entry', sales[3].id, {
+    note: Array(4).fill(values.customerName).join(', '),
+  });
+  await foreman.updateRecord('entry', sales[3].id, { note: values.productName });
   await foreman.callApi('DELETE', `/entries/${sales[2].id}`);
   await emptyOwner.callApi('POST', `/periods/crusher_${month}/close`, {});
   await emptyOwner.callApi('POST', `/periods/crusher_${month}/reopen`, {
@@ -133,7 +156,14 @@ test('change log', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => 
   await phone.tap(t('common.close'));
   await phone.getByText(t('changeLog.marks.reopening')).evaluate((badge) => badge.scrollIntoView());
   await capture('log-scrolled');
+  await phone.getByText(values.productName).evaluate((note) => note.scrollIntoView({ block: 'center' }));
+  await capture('log-long-values');
   await phone.page.mouse.wheel(0, -5000);
+  for (const filter of ['entity', 'action']) {
+    await phone.tap(t(`changeLog.filters.${filter}`));
+    await capture(`log-${filter}-sheet`);
+    await phone.tap(t('common.close'));
+  }
   await phone.tap(t('changeLog.filters.person'));
   await capture('log-person-sheet');
   await phone.tap(values.staffName);
@@ -180,4 +210,51 @@ test('closing the current month', async ({ phone, emptyOwner, capture, t }) => {
   await phone.tap(t('periods.checkData'));
   await phone.tap(t('periods.close'));
   await capture('periods-current-month-dialog');
+});
+
+test('unsent entries of a period', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => {
+  const { staffName } = hasExtremeData ? EXTREME_VALUES : USUAL_VALUES;
+  const periodId = `quarry_${getMonth(getToday())}`;
+  const foreman = await emptyOwner.addStaff({ quarry: { create: true } }, { name: staffName });
+  await emptyOwner.addRecord('account', { name: 'Kassa', type: 'cash', openingBalance: 5_000_000 });
+  await phone.signIn(emptyOwner);
+  await phone.setAirplaneMode(true);
+  await phone.openNewEntry('expense');
+  await phone.fill(t('terms.fields.amount'), '350000');
+  await phone.tap(t('common.save'));
+  await expect(phone.getByRole('tab', t('home.tab'))).toBeVisible();
+  await emptyOwner.callApi('POST', `/periods/${periodId}/close`, {});
+  await phone.setAirplaneMode(false);
+  await phone.getRow(t('queue.rejectedCount', { count: 1 })).click();
+  await capture('periods-rejected-entry');
+  await phone.goBack();
+
+  await phone.openFromMore(t('more.closePeriod'));
+  await phone.tap(t('periods.statuses.closed'));
+  await capture('periods-closed');
+  await phone.tap(t('periods.reopen'));
+  await phone.tap(t('periods.reopenTitle'));
+  await foreman.callApi('PUT', '/sync/status', { pendingPeriodIds: [periodId] });
+  await phone.tap(t('periods.checkData'));
+  await expect(phone.getByText(t('periods.problems.otherPhone'))).toBeVisible();
+  await capture('periods-unsent');
+});
+
+test('a member who may only view the quarry', async ({ phone, owner, capture, t }) => {
+  await phone.signIn(await owner.addStaff({ quarry: { view: true } }, { name: 'Nodir' }));
+  await capture('permissions-home');
+  await phone.openTab(t('terms.divisions.quarry'));
+  await capture('permissions-quarry');
+  await phone.openTab(t('more.title'));
+  await capture('permissions-more');
+  for (const listName of ['customers', 'workers', 'products']) {
+    const [{ name }] = await owner.callApi('GET', `/${listName}`);
+    await phone.tap(t(`more.${listName}`));
+    await capture(`permissions-${listName}`);
+    await phone.tap(name);
+    await capture(`permissions-${listName}-detail`);
+    await phone.goBack();
+    await expect(phone.getRow(name).first()).toBeVisible();
+    await phone.goBack();
+  }
 });
