@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -15,10 +16,12 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
   const { theme } = usePreferences();
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = theme === 'system' ? systemScheme : theme;
+  const barContentStyle = scheme === 'dark' ? 'light' : 'dark';
 
   return (
     <I18nextProvider i18n={i18n}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       <ColorSchemeContext value={scheme}>{children}</ColorSchemeContext>
     </I18nextProvider>
   );
