@@ -11,6 +11,8 @@ import type { CsvFile, DeviceServices, HtmlDocument } from './services';
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
 // iOS takes its margins from here. Android takes them from the document's `@page` rule.
 const MARGINS_IN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+// Without it, Android prints in the phone's font size and wide tables overflow the page.
+const TEXT_ZOOM_PERCENT = 100;
 
 function appendText(file: File, text: string): void {
   if (text === '') return;
@@ -30,7 +32,12 @@ async function shareCsv({ fileName, chunks }: CsvFile): Promise<void> {
 }
 
 async function sharePdf({ fileName, html }: HtmlDocument): Promise<void> {
-  const { uri } = await printToFileAsync({ html, ...A4_SIZE_IN_POINTS, margins: MARGINS_IN_POINTS });
+  const { uri } = await printToFileAsync({
+    html,
+    ...A4_SIZE_IN_POINTS,
+    margins: MARGINS_IN_POINTS,
+    textZoom: TEXT_ZOOM_PERCENT,
+  });
   // The printed file has a random name, which the recipient would see.
   const namedFile = new File(Paths.cache, fileName);
   await new File(uri).move(namedFile, { overwrite: true });
