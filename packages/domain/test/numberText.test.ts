@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { formatAmount, groupNumberText, LANGUAGES, parseNumberText } from '../src';
+import { formatAmount, groupAfterBackspace, groupNumberText, LANGUAGES, parseNumberText } from '../src';
 import { assertProperty } from './outcomes';
 
 describe('parseNumberText', () => {
@@ -75,6 +75,25 @@ describe('parseNumberText', () => {
         expect(parseNumberText(formatAmount(hundredths / 100, language)).value).toBe(hundredths / 100);
       },
     );
+  });
+});
+
+describe('groupAfterBackspace', () => {
+  it.each([
+    ['1 250 000', '1 250000', '125 000'],
+    ['1 250', '1250', '250'],
+    ['-12 500,5', '-12500,5', '-1 500,5'],
+  ])('deletes a digit with the group space when %j becomes %j', (previousText, editedText, expected) => {
+    expect(groupAfterBackspace(editedText, previousText)).toBe(expected);
+  });
+
+  it.each([
+    ['1 250', '1 25', '125'],
+    ['1 250', ' 250', '250'],
+    ['1 250 000', '1 25 000', '125 000'],
+    ['12 t', '12t', '12t'],
+  ])('only groups when %j becomes %j', (previousText, editedText, expected) => {
+    expect(groupAfterBackspace(editedText, previousText)).toBe(expected);
   });
 });
 

@@ -44,3 +44,15 @@ export function groupNumberText(text: string): string {
   if (!UNGROUPED_NUMBER.test(compactText)) return text;
   return compactText.replace(/^-?\d+/, (integerPart) => groupDigits(integerPart, ' '));
 }
+
+/**
+ * Groups `editedText`, which a backspace made from `previousText`. A deleted group space takes the digit
+ * before it along, because grouping would otherwise restore the space and the key would do nothing.
+ */
+export function groupAfterBackspace(editedText: string, previousText: string): string {
+  const index = previousText.split('').findIndex((character, position) => character !== editedText[position]);
+  const [before, after] = [editedText.slice(0, index), editedText.slice(index)];
+  const isGroupSpaceDeleted =
+    /\d$/.test(before) && /^\d/.test(after) && `${before} ${after}` === previousText;
+  return groupNumberText(isGroupSpaceDeleted ? before.slice(0, -1) + after : editedText);
+}

@@ -1,5 +1,5 @@
-import { groupNumberText, parseNumberText } from '@toshdaftar/domain';
-import type { ReactElement } from 'react';
+import { groupAfterBackspace, groupNumberText, parseNumberText } from '@toshdaftar/domain';
+import { useRef, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,8 +12,23 @@ import { TextField, type TextFieldProps } from './TextField';
 export function NumberField<Values extends FieldValues, Fields>(
   props: TextFieldProps<Values, Fields>,
 ): ReactElement {
+  // The text alone cannot tell a deleted space from the same number pasted without it.
+  const isBackspace = useRef(false);
+  const formatText = (text: string, previousText: string): string => {
+    const groupedText = isBackspace.current ? groupAfterBackspace(text, previousText) : groupNumberText(text);
+    isBackspace.current = false;
+    return groupedText;
+  };
+
   return (
-    <TextField isNumeric inputMode="decimal" enterKeyHint="done" formatText={groupNumberText} {...props} />
+    <TextField
+      isNumeric
+      inputMode="decimal"
+      enterKeyHint="done"
+      formatText={formatText}
+      onKeyPress={({ nativeEvent }) => (isBackspace.current = nativeEvent.key === 'Backspace')}
+      {...props}
+    />
   );
 }
 

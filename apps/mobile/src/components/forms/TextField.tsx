@@ -10,7 +10,7 @@ import type { FieldProps } from './useAppForm';
 export interface TextFieldProps<Values extends FieldValues, Fields>
   extends FieldProps<Values, Fields>, Omit<InputBoxProps, 'value' | 'hasError' | 'ref'> {
   /** Rewrites the text as it is typed. */
-  formatText?: (text: string) => string;
+  formatText?: (text: string, previousText: string) => string;
 }
 
 export function TextField<Values extends FieldValues, Fields>(
@@ -23,7 +23,7 @@ export function TextField<Values extends FieldValues, Fields>(
   } = useController({ control, name });
 
   const changeText = (typedText: string): void => {
-    const text = formatText ? formatText(typedText) : typedText;
+    const text = formatText ? formatText(typedText, value) : typedText;
     onChange(text);
     onChangeText?.(text);
   };
