@@ -2,6 +2,7 @@ import { createContext, use, useCallback, type PropsWithChildren, type ReactElem
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../basics/AppText';
+import { useAnnouncement } from '../basics/useAnnouncement';
 
 /** The mounted fields of a form by name, so that the form can scroll to its first error. */
 export const FieldViewsContext = createContext<Map<string, View> | null>(null);
@@ -24,6 +25,7 @@ export function Field({ name, label, hint, error, children }: FieldFrameProps): 
     },
     [fieldViews, name],
   );
+  useAnnouncement(label && error ? `${label}: ${error}` : error);
 
   return (
     <View ref={registerView} collapsable={false} style={styles.field}>

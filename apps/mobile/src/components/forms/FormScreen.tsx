@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { GUTTER, SPACING } from '../../theme';
 import { Button } from '../basics/Button';
+import { useAnnouncement } from '../basics/useAnnouncement';
 import { Screen } from '../layout/Screen';
 import { ScreenFooter } from '../layout/ScreenFooter';
 import type { ScreenHeaderProps } from '../layout/ScreenHeader';
@@ -64,7 +65,7 @@ export function FormScreen<Values extends FieldValues, Fields>(
   const showToast = useToast();
   const { isOnline } = useSyncStatus();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const liftLeaveGuard = useLeaveGuard(isDirty);
+  const liftLeaveGuard = useLeaveGuard({ isDirty, isSubmitting });
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const fieldContainer = useRef<View>(null);
   const [fieldViews] = useState(() => new Map<string, View>());
@@ -90,6 +91,7 @@ export function FormScreen<Values extends FieldValues, Fields>(
       (onSaved ?? navigation.goBack)();
     },
   });
+  useAnnouncement(formError ?? undefined);
 
   return (
     <Screen {...headerProps}>

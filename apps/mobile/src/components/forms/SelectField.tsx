@@ -112,6 +112,7 @@ export function SelectField<Values extends FieldValues, Fields, Value extends st
 
 const useStyles = createThemedStyles((colors) => ({
   wheelItem: { color: colors.textPrimary },
-  dropDown: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  dropDown: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
   dropDownItem: { color: colors.textPrimary, backgroundColor: colors.surface },
 }));

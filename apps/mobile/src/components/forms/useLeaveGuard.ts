@@ -4,8 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from '../overlays/ConfirmProvider';
 
-/** Asks before a screen with unsaved input is left. Returns a function that lifts the guard after a save. */
-export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
+interface FormStatus {
+  isDirty: boolean;
+  isSubmitting: boolean;
+}
+
+/**
+ * Asks before a changed form is left. A form that is being saved stays open, because its input can no longer
+ * be discarded. Returns a function that lifts the guard after the save.
+ */
+export function useLeaveGuard({ isDirty, isSubmitting }: FormStatus): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -20,8 +28,8 @@ export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
       isDestructive: true,
     });
 
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (isLifted.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  usePreventRemove(isDirty || isSubmitting, async ({ data }) => {
+    if (isLifted.current || (!isSubmitting && (await confirmDiscard()))) navigation.dispatch(data.action);
   });
 
   return () => {

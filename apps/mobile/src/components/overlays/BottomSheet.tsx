@@ -64,12 +64,14 @@ function SheetPanel({ title, footer, sizing = 'fit', onClose, children }: Bottom
         onStartShouldSetPanResponder: () => true,
         onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(dy, 0)),
         onPanResponderRelease: (_, { dy }) => (dy > CLOSE_DRAG_DISTANCE ? onClose() : animateToRest(offset)),
+        onPanResponderTerminate: () => animateToRest(offset),
       }),
     [offset, onClose],
   );
 
   return (
     <Animated.View
+      onAccessibilityEscape={onClose}
       style={[
         styles.panel,
         sizing === 'fill' && styles.fill,

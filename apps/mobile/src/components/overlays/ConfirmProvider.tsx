@@ -14,6 +14,7 @@ import { createThemedStyles, RADII, SPACING } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 import { ButtonRow } from '../basics/ButtonRow';
+import { useAnnouncement } from '../basics/useAnnouncement';
 
 export interface Confirmation {
   title: string;
@@ -42,6 +43,7 @@ function ConfirmDialog(props: OpenConfirmation): ReactElement {
   const { title, message, confirmLabel, cancelLabel, isDestructive, onAnswer } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement(title);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -51,9 +53,21 @@ function ConfirmDialog(props: OpenConfirmation): ReactElement {
     return () => subscription.remove();
   }, [onAnswer]);
 
+  // After a prevented swipe back on iOS the navigator restores the focus, and the keyboard would cover the buttons.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardWillShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
+
   return (
     <View style={styles.backdrop}>
-      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={() => onAnswer(false)}
+        style={styles.dialog}
+      >
         <AppText role="heading" variant="heading">
           {title}
         </AppText>
