@@ -31,20 +31,23 @@ export function Figure({ value, unit, variant, tone }: FigureProps): ReactElemen
 
   const unitText = unit === undefined ? '' : `\u00a0\u00a0${unit}`;
   const textWidth = estimateTextWidth(value) + estimateTextWidth(unitText) * UNIT_SCALES[variant];
+  // Scaled here, because Android scales each font size by a different factor and the fit needs the exact size.
   const fontSize = Math.min(
-    TEXT_STYLES[variant].fontSize,
-    Math.floor(availableWidth / textWidth / fontScale),
+    TEXT_STYLES[variant].fontSize * fontScale,
+    Math.floor(availableWidth / textWidth),
   );
+  const lineHeight = TEXT_STYLES[variant].lineHeight * fontScale;
 
   return (
     <View onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || Infinity)}>
-      <AppText variant={variant} tone={tone} style={{ fontSize }}>
+      <AppText allowFontScaling={false} variant={variant} tone={tone} style={{ fontSize, lineHeight }}>
         {value}
         {unit !== undefined && (
           <AppText
+            allowFontScaling={false}
             variant={variant}
             tone={tone ?? 'textSecondary'}
-            style={{ fontFamily: FONTS.semiBold, fontSize: fontSize * UNIT_SCALES[variant] }}
+            style={{ fontFamily: FONTS.semiBold, fontSize: fontSize * UNIT_SCALES[variant], lineHeight }}
           >
             {unitText}
           </AppText>

@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.control - TRACK_PADDING,
   },
   selected: { backgroundColor: colors.accent },

@@ -8,6 +8,9 @@ import { Icon } from '../basics/Icon';
 import type { IconAppearance } from '../basics/IconTile';
 import { Card } from './Card';
 
+/** Above this, a long Russian word no longer fits a card of half of 360 points. */
+const MAX_LABEL_SCALE = 1.2;
+
 interface MetricCardProps extends IconAppearance {
   label: string;
   value: string;
@@ -29,7 +32,7 @@ export function MetricCard({
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.labelRow}>
         <Icon name={icon} tone={tone} size={16} />
-        <AppText variant="secondary" style={styles.label}>
+        <AppText variant="secondary" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.label}>
           {label}
         </AppText>
       </View>

@@ -8,6 +8,10 @@ import { createThemedStyles, GUTTER, SPACING } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { IconButton } from '../basics/IconButton';
 
+// Like the phone's own title bars, the header hardly grows with the font size: Russian titles fill 360 points.
+const MAX_TITLE_SCALE = 1;
+const MAX_SUBTITLE_SCALE = 1.1;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: ReactNode;
@@ -40,11 +44,11 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
         />
       )}
       <View style={styles.titles}>
-        <AppText role="heading" variant="title" numberOfLines={1}>
+        <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="secondary" numberOfLines={2}>
+          <AppText variant="secondary" numberOfLines={2} maxFontSizeMultiplier={MAX_SUBTITLE_SCALE}>
             {subtitle}
           </AppText>
         )}

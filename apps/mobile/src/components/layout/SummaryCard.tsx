@@ -37,7 +37,12 @@ function Detail({ label, value, onPress }: SummaryDetail): ReactElement {
       <AppText variant="amount">{value}</AppText>
     </>
   );
-  if (!onPress) return <View style={styles.detail}>{content}</View>;
+  if (!onPress)
+    return (
+      <View accessible style={styles.detail}>
+        {content}
+      </View>
+    );
   return (
     <Touchable onPress={() => onPress()} hitSlop={SPACING.xs} style={styles.detail}>
       {content}
@@ -58,7 +63,7 @@ export function SummaryCard(props: SummaryCardProps): ReactElement {
         end={{ x: 1, y: 1 }}
         style={styles.card}
       >
-        <View>
+        <View accessible>
           <AppText variant="label">{label}</AppText>
           <Figure variant="summary" tone={tone} value={value} unit={unit} />
         </View>

@@ -25,7 +25,12 @@ export function DetailRow({ label, value, tone, onPress }: DetailRowProps): Reac
       </AppText>
     </View>
   );
-  if (!onPress) return <View style={styles.row}>{texts}</View>;
+  if (!onPress)
+    return (
+      <View accessible style={styles.row}>
+        {texts}
+      </View>
+    );
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {texts}

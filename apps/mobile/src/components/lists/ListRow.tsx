@@ -46,41 +46,49 @@ export function ListRow(props: ListRowProps): ReactElement {
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.texts}>
-        <View style={styles.columns}>
-          <View style={styles.texts}>
-            <AppText variant="strong" numberOfLines={lineCount}>
-              {title}
-            </AppText>
-            {Boolean(subtitle) && (
-              <AppText variant="secondary" numberOfLines={lineCount}>
-                {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <View style={styles.columns}>
+            <View style={styles.texts}>
+              <AppText variant="strong" numberOfLines={lineCount}>
+                {title}
               </AppText>
-            )}
-          </View>
-          {hasFigures && (
-            <View style={styles.figures}>
-              {Boolean(value) && (
-                <AppText
-                  variant="amount"
-                  tone={props.isValueExcluded ? 'textSecondary' : props.valueTone}
-                  style={props.isValueExcluded && styles.excluded}
-                >
-                  {value}
+              {Boolean(subtitle) && (
+                <AppText variant="secondary" numberOfLines={lineCount}>
+                  {subtitle}
                 </AppText>
               )}
-              {Boolean(caption) && <AppText variant="secondary">{caption}</AppText>}
-              {badge}
             </View>
-          )}
+            {hasFigures && (
+              <View style={styles.figures}>
+                {Boolean(value) && (
+                  <AppText
+                    variant="amount"
+                    tone={props.isValueExcluded ? 'textSecondary' : props.valueTone}
+                    style={props.isValueExcluded && styles.excluded}
+                  >
+                    {value}
+                  </AppText>
+                )}
+                {Boolean(caption) && <AppText variant="secondary">{caption}</AppText>}
+                {badge}
+              </View>
+            )}
+          </View>
+          {Boolean(props.footnote) && <AppText variant="secondary">{props.footnote}</AppText>}
         </View>
-        {Boolean(props.footnote) && <AppText variant="secondary">{props.footnote}</AppText>}
       </View>
       {accessory ?? (onPress && !hasFigures && <Icon name="chevron-forward" size={16} />)}
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  // An accessible row is read as one element, which would hide a button in its accessory or badge.
+  if (!onPress)
+    return (
+      <View accessible={!accessory && !badge} style={styles.row}>
+        {content}
+      </View>
+    );
   return (
     <Touchable
       role={props.role ?? 'button'}
@@ -103,7 +111,16 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
+  // The figures move under the texts when they would leave them less than `flexBasis`.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  texts: { flexGrow: 1, flexBasis: 88 },
   figures: { alignItems: 'flex-end' },
   excluded: { textDecorationLine: 'line-through' },
 });
