@@ -21,6 +21,10 @@ function getApiUrl(): string {
 function createNetworkMonitor(): NetworkMonitor {
   // The reachability probe would contact a third party. Sync itself shows whether the server answers.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  // iOS does not report the changes that happen while the app is in the background.
+  appStateMonitor.subscribe((isForeground) => {
+    if (isForeground) void NetInfo.refresh();
+  });
   return {
     subscribe: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   };
