@@ -127,6 +127,18 @@ describe('an edit of the loan amount', () => {
     expect(await screen.findByText(/have received 10 000 000 UZS from this loan/)).toBeOnTheScreen();
   });
 
+  it('says that the money received cannot move into a closed period', async () => {
+    await editPrincipal('12000000', (api) => {
+      api.closePeriod('enterprise_2026-02');
+    });
+
+    await tap('01.03.2026');
+    await tap('Earlier');
+    await tap('27 February');
+
+    expect(await screen.findByText(/February 2026.* closed/)).toBeOnTheScreen();
+  });
+
   it('names the repaid sum when it is below it', async () => {
     await editPrincipal('1999999');
 
@@ -172,6 +184,29 @@ describe('a loan payment', () => {
     await tap('Back');
 
     expect(await screen.findByText('Repaid in full')).toBeOnTheScreen();
+  });
+
+  it('starts with the only loan that is not repaid', async () => {
+    const phone = await openEnterprise();
+    await tap('Cash desk');
+    await tap('Money out');
+    await tap('Principal and interest');
+
+    await fill('Principal', '1000000');
+    await tap('Save');
+
+    await waitForNewestEntries(phone, [{ amount: 1_000_000, loanId: loan.id, accountId: accounts.cash.id }]);
+  });
+
+  it('warns when its two parts together take the account below zero', async () => {
+    await openLoan();
+    await tap('Record payment');
+
+    await fill('Principal', '6000000');
+    await fill('Interest', '400000');
+    await tap('Cash');
+
+    expect(await screen.findByText(/This leaves −50 000 UZS in “Cash”/)).toBeOnTheScreen();
   });
 
   it('needs one of its two parts', async () => {

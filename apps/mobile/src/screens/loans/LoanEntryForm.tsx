@@ -1,4 +1,4 @@
-import { sumMoney } from '@toshdaftar/domain';
+import { calculateBalanceWithoutEntry } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,16 +12,18 @@ import { MoneyField } from '../../components/forms/NumberField';
 import { useEntry } from '../../hooks/data/useEntries';
 import { useLoan } from '../../hooks/data/useLoans';
 import { useFormatters } from '../../hooks/useFormatters';
+import { OverdraftNotice } from '../enterprise/OverdraftNotice';
 import { LoanField } from './LoanField';
 import { useSaveLoanWrites } from './useSaveLoanWrites';
 
 /** Returns the loan's outstanding principal without the stored version of the repayment `entryId`. */
 function useRepayableAmount(loanId: string | null, entryId: string): number {
-  const outstandingPrincipal = useLoan(loanId).data?.outstandingPrincipal ?? 0;
-  const entry = useEntry(entryId).data;
-  const storedAmount =
-    entry?.isCounted && entry.kind === 'loan_repay' && entry.loanId === loanId ? entry.amount : 0;
-  return sumMoney([outstandingPrincipal, storedAmount]);
+  const loan = useLoan(loanId).data;
+  const storedEntry = useEntry(entryId).data;
+  if (!loan) return 0;
+  return storedEntry?.isCounted
+    ? calculateBalanceWithoutEntry(loan.outstandingPrincipal, storedEntry, { ledger: 'loan', id: loan.id })
+    : loan.outstandingPrincipal;
 }
 
 interface LoanEntryFormProps {
@@ -48,9 +50,9 @@ export function LoanEntryForm({
     accountId: defaultAccountId,
   });
   const { control } = form;
-  const repayableAmount = useRepayableAmount(useWatch({ control, name: 'loanId' }), id);
+  const [loanId, accountId] = useWatch({ control, name: ['loanId', 'accountId'] });
+  const repayableAmount = useRepayableAmount(loanId, id);
   const saveWrites = useSaveLoanWrites(
-    form,
     'amount',
     t('loans.aboveOutstanding', { amount: formatMoney(repayableAmount) }),
   );
@@ -71,6 +73,9 @@ export function LoanEntryForm({
         hint={amountHint}
         autoFocus={!entry}
       />
+      {commonValues.kind === 'loan_repay' && (
+        <OverdraftNotice control={control} name="amount" accountId={accountId} entryId={id} />
+      )}
       <AccountField control={control} name="accountId" label={accountLabel} />
     </EntryFormScreen>
   );

@@ -69,7 +69,6 @@ function LoanForm({ data, receipts, accounts }: LoanFormProps): ReactElement {
   const { control } = form;
   const repaidAmount = useLoanWithSummary(data.id, today).data?.repaidAmount ?? 0;
   const saveWrites = useSaveLoanWrites(
-    form,
     'principal',
     t('loans.belowRepaid', { amount: formatMoney(repaidAmount) }),
   );

@@ -17,6 +17,7 @@ import {
 } from '../../components/entries/EntryFormLoader';
 import { EntryFormScreen } from '../../components/entries/EntryFormScreen';
 import { AmountChip } from '../../components/forms/AmountChip';
+import { FormLoader } from '../../components/forms/FormLoader';
 import { FormTotal } from '../../components/forms/FormTotal';
 import { MoneyField } from '../../components/forms/NumberField';
 import { setFormValue, useAppForm, type AppForm } from '../../components/forms/useAppForm';
@@ -24,10 +25,12 @@ import type { SubmitFields } from '../../components/forms/useFormSubmission';
 import { useTypedNumber } from '../../components/forms/useTypedNumber';
 import { Stack } from '../../components/layout/Stack';
 import { useLoanWithSummary } from '../../hooks/data/useLoanEntries';
+import { useLoans, type LoanWithOutstanding } from '../../hooks/data/useLoans';
 import { createRecordId } from '../../hooks/data/useSaveWrites';
 import { useToday } from '../../hooks/data/useToday';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
+import { OverdraftNotice } from '../enterprise/OverdraftNotice';
 import { LoanEntryForm } from './LoanEntryForm';
 import { LoanField } from './LoanField';
 import { useSaveLoanWrites } from './useSaveLoanWrites';
@@ -40,7 +43,29 @@ interface PaymentValues extends EntryFormValues {
   accountId: string | null;
 }
 
-function PaymentTotal({ control }: Pick<AppForm<PaymentValues, LoanPayment>, 'control'>): ReactElement {
+type ControlProps = Pick<AppForm<PaymentValues, LoanPayment>, 'control'>;
+
+/** Returns `null` unless exactly one loan is left to repay. */
+function findOnlyOutstandingLoanId(loans: readonly LoanWithOutstanding[]): string | null {
+  const [loan, ...otherLoans] = loans.filter(({ outstandingPrincipal }) => outstandingPrincipal > 0);
+  return loan && otherLoans.length === 0 ? loan.id : null;
+}
+
+function PaymentOverdraftNotice({ control, entryId }: ControlProps & { entryId: string }): ReactElement {
+  const accountId = useWatch({ control, name: 'accountId' });
+  const interestAmount = useTypedNumber({ control, name: 'interestAmount' }, MONEY_DECIMAL_COUNT) ?? 0;
+  return (
+    <OverdraftNotice
+      control={control}
+      name="amount"
+      additionalAmount={interestAmount}
+      accountId={accountId}
+      entryId={entryId}
+    />
+  );
+}
+
+function PaymentTotal({ control }: ControlProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, currencyLabel } = useFormatters();
   const principalAmount = useTypedNumber({ control, name: 'amount' }, MONEY_DECIMAL_COUNT) ?? 0;
@@ -54,7 +79,7 @@ function NewPaymentForm({
   initialLoanId,
 }: {
   data: EntryFormData;
-  initialLoanId: string | undefined;
+  initialLoanId: string | null;
 }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -63,7 +88,7 @@ function NewPaymentForm({
   const form = useAppForm<PaymentValues, LoanPayment>(
     {
       ...data.commonValues,
-      loanId: initialLoanId ?? null,
+      loanId: initialLoanId,
       amount: '',
       interestAmount: '',
       accountId: data.defaultAccountId,
@@ -74,7 +99,6 @@ function NewPaymentForm({
   const [loanId, date] = useWatch({ control, name: ['loanId', 'date'] });
   const { outstandingPrincipal = 0, unpaidInterest = 0 } = useLoanWithSummary(loanId, date).data ?? {};
   const saveWrites = useSaveLoanWrites(
-    form,
     'amount',
     t('loans.aboveOutstanding', { amount: formatMoney(outstandingPrincipal) }),
   );
@@ -127,6 +151,7 @@ function NewPaymentForm({
         />
         <AmountChip label={t('loans.estimatedInterest')} amount={unpaidInterest} onSelect={selectInterest} />
       </Stack>
+      <PaymentOverdraftNotice control={control} entryId={data.id} />
       <AccountField control={control} name="accountId" label={t('entries.paidFrom')} />
     </EntryFormScreen>
   );
@@ -135,6 +160,7 @@ function NewPaymentForm({
 /** A new payment is saved as up to two entries, which are afterwards edited separately. */
 export function LoanPaymentFormScreen({ route }: ScreenProps<'LoanPaymentForm'>): ReactElement {
   const { t } = useTranslation();
+  const loansQuery = useLoans();
   return (
     <EntryFormLoader kind="loan_repay" params={route.params}>
       {(data) =>
@@ -145,7 +171,14 @@ export function LoanPaymentFormScreen({ route }: ScreenProps<'LoanPaymentForm'>)
             accountLabel={t('entries.paidFrom')}
           />
         ) : (
-          <NewPaymentForm data={data} initialLoanId={route.params?.loanId} />
+          <FormLoader title={t('loans.newPayment')} query={loansQuery}>
+            {(loans) => (
+              <NewPaymentForm
+                data={data}
+                initialLoanId={route.params?.loanId ?? findOnlyOutstandingLoanId(loans)}
+              />
+            )}
+          </FormLoader>
         )
       }
     </EntryFormLoader>

@@ -22,10 +22,15 @@ interface ReceiptFieldProps {
   control: Control<LoanFormValues, unknown, ParsedLoanForm>;
 }
 
+function ClosedDateNotice({ date }: { date: string }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!isDateClosed(useClosedPeriodIds(), 'enterprise', date)) return null;
+  return <ClosedPeriodNotice division="enterprise" date={date} message={t('entries.chooseOpenDate')} />;
+}
+
 /** Offers to record the money of a loan that has no receipt. */
 export function NewReceiptFields({ control }: ReceiptFieldProps): ReactElement {
   const { t } = useTranslation();
-  const closedPeriodIds = useClosedPeriodIds();
   const [isReceived, startDate] = useWatch({ control, name: ['isReceived', 'startDate'] });
   return (
     <>
@@ -35,9 +40,7 @@ export function NewReceiptFields({ control }: ReceiptFieldProps): ReactElement {
         label={t('loans.isReceived')}
         hint={t('loans.isReceivedHint')}
       />
-      {isReceived && isDateClosed(closedPeriodIds, 'enterprise', startDate) && (
-        <ClosedPeriodNotice division="enterprise" date={startDate} message={t('entries.chooseOpenDate')} />
-      )}
+      {isReceived && <ClosedDateNotice date={startDate} />}
       {isReceived && <AccountField control={control} name="accountId" label={t('entries.paidInto')} />}
     </>
   );
@@ -61,7 +64,7 @@ export function ReceiptUpdateField({
   const { formatMoney, formatDate } = useFormatters();
   const names = useRecordNames();
   const principal = useTypedNumber({ control, name: 'principal' }, MONEY_DECIMAL_COUNT) ?? oldLoan.principal;
-  const startDate = useWatch({ control, name: 'startDate' });
+  const [startDate, updatesReceipt] = useWatch({ control, name: ['startDate', 'updatesReceipt'] });
   const changes = getReceiptChanges(receipt, oldLoan, { principal, startDate });
   if (!changes) return null;
   if (isLocked) {
@@ -72,15 +75,18 @@ export function ReceiptUpdateField({
 
   const { amount, date, accountId } = { ...receipt, ...changes };
   return (
-    <CheckField
-      control={control}
-      name="updatesReceipt"
-      label={t('loans.updatesReceipt')}
-      hint={t('loans.updatesReceiptHint', {
-        amount: formatMoney(amount),
-        date: formatDate(date),
-        account: names[accountId ?? ''] ?? '',
-      })}
-    />
+    <>
+      <CheckField
+        control={control}
+        name="updatesReceipt"
+        label={t('loans.updatesReceipt')}
+        hint={t('loans.updatesReceiptHint', {
+          amount: formatMoney(amount),
+          date: formatDate(date),
+          account: names[accountId ?? ''] ?? '',
+        })}
+      />
+      {updatesReceipt && <ClosedDateNotice date={date} />}
+    </>
   );
 }
