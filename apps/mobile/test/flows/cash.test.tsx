@@ -38,6 +38,21 @@ describe('the Enterprise tab', () => {
     expect(screen.queryByLabelText(/^New (entry|transfer)$/)).toBeNull();
   });
 
+  it('adds the first bank account from its empty tile', async () => {
+    const phone = createPhone();
+    phone.api.addRecord('account', { type: 'cash' });
+    await startSignedIn(phone);
+    await tap('Enterprise');
+
+    await tap('No accounts yet');
+    await fill('Name', 'Ipoteka');
+    await tap('Save');
+
+    await waitFor(() =>
+      expect(listServerRecords(phone, 'account').at(-1)).toMatchObject({ name: 'Ipoteka', type: 'bank' }),
+    );
+  });
+
   it('reaches a transfer from More when the division is switched off', async () => {
     const phone = createPhone();
     phone.api.addWorkedMonth();
@@ -145,6 +160,18 @@ describe('the money entry forms', () => {
     await fill('Amount', '6350001');
 
     expect(await screen.findByText(/This leaves −1 UZS in “Cash”/)).toBeOnTheScreen();
+  });
+
+  it('warn when reversing a stored transfer takes its receiving account below zero', async () => {
+    await openEnterprise();
+    await tap('Cash desk');
+    await tap('+3 000 000');
+    await tap('Edit');
+
+    await tap('Swap the accounts');
+    await fill('Amount', '4000000');
+
+    expect(await screen.findByText(/This leaves −650 000 UZS in “Cash”/)).toBeOnTheScreen();
   });
 });
 

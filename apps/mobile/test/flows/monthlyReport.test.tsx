@@ -163,6 +163,18 @@ describe('a figure of the report', () => {
     expect(listButtonTexts()).toEqual(expect.arrayContaining(['Bank 27 302 740', 'Cash 6 350 000']));
   });
 
+  it.each([
+    ['Opening balance', 'Up to 28.02.2026'],
+    ['Closing balance', 'Up to 31.03.2026'],
+  ])('opens the cash book behind the "%s" at its date', async (figureLabel, expectedFilter) => {
+    await openWorkedMonth();
+    await tap(figureLabel);
+
+    await tap('Cash');
+
+    expect(await screen.findByText(expectedFilter)).toBeOnTheScreen();
+  });
+
   it('is withdrawn when the member loses Enterprise view', async () => {
     const phone = createPhone();
     phone.api.addWorkedMonth();

@@ -18,7 +18,7 @@ import { RootStack } from '../rootStack';
 
 export type FinanceParamList = {
   AccountList: { type?: AccountType } | undefined;
-  AccountDetail: DetailParams;
+  AccountDetail: DetailParams & { toDate?: string };
   AccountForm: (RecordFormParams & { type?: AccountType }) | undefined;
   TransferForm: (EntryFormParams & { toAccountId?: string }) | undefined;
   OtherIncomeForm: EntryFormParams | undefined;

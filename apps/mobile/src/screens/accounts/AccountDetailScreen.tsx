@@ -127,11 +127,16 @@ function CashBook({ account, toDate, onClearDate }: CashBookProps): ReactElement
   );
 }
 
-function AccountDetail({ account }: { account: AccountWithBalance }): ReactElement {
+interface AccountDetailProps {
+  account: AccountWithBalance;
+  initialToDate: string | undefined;
+}
+
+function AccountDetail({ account, initialToDate }: AccountDetailProps): ReactElement {
   const { t } = useTranslation();
   const { openSheet, sheetProps } = useSheet();
   const today = useToday();
-  const [toDate, setToDate] = useState<string>();
+  const [toDate, setToDate] = useState(initialToDate);
 
   return (
     <Screen
@@ -163,7 +168,7 @@ export function AccountDetailScreen({ route }: ScreenProps<'AccountDetail'>): Re
   return (
     <FinanceGuard title={title}>
       <QueryScreen title={title} query={useAccount(route.params.id)}>
-        {(account) => <AccountDetail account={account} />}
+        {(account) => <AccountDetail account={account} initialToDate={route.params.toDate} />}
       </QueryScreen>
     </FinanceGuard>
   );

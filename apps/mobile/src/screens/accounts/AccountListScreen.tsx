@@ -55,6 +55,18 @@ export function AccountListScreen({ route, navigation }: ScreenProps<'AccountLis
     { key: 'accounts', items: listShownAccounts(accounts) },
   ];
 
+  const renderTotal = (accounts: AccountWithBalance[]): ReactElement => {
+    const total = sumBalances(listShownAccounts(accounts));
+    return (
+      <SummaryCard
+        label={t(`accounts.totals.${selectedType ?? 'all'}`)}
+        value={formatAmount(total)}
+        unit={currencyLabel}
+        tone={total < 0 ? 'negative' : undefined}
+      />
+    );
+  };
+
   return (
     <FinanceGuard title={t('accounts.title')}>
       <Screen title={t('accounts.title')} actions={<TransferButton />}>
@@ -64,13 +76,7 @@ export function AccountListScreen({ route, navigation }: ScreenProps<'AccountLis
           emptyTitle={t('accounts.emptyTitle')}
           emptyMessage={t('accounts.emptyMessage')}
           getBalance={({ balance }) => balance ?? 0}
-          renderSummary={(accounts) => (
-            <SummaryCard
-              label={t(`accounts.totals.${selectedType ?? 'all'}`)}
-              value={formatAmount(sumBalances(listShownAccounts(accounts)))}
-              unit={currencyLabel}
-            />
-          )}
+          renderSummary={renderTotal}
           filters={
             <SegmentedControl
               label={t('accounts.type')}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   getMonth,
+  hasRecordGrant,
   isRecordListed,
   sumBalances,
   summarizeDebts,
@@ -19,6 +20,7 @@ import { useAccounts, type AccountWithBalance } from '../../hooks/data/useAccoun
 import { useTurnover } from '../../hooks/data/useCashBook';
 import { useLoans, type LoanWithOutstanding } from '../../hooks/data/useLoans';
 import { useMonthlyReport } from '../../hooks/data/useMonthlyReport';
+import { useSession } from '../../hooks/data/useSession';
 import { useToday } from '../../hooks/data/useToday';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -36,6 +38,7 @@ function AccountTile({
   const navigation = useNavigation();
   const { formatAmount, formatSignedAmount } = useFormatters();
   const today = useToday();
+  const canAddAccount = hasRecordGrant(useSession().member, 'account', 'create');
   const accounts = allAccounts.filter(
     (account) => account.type === type && isRecordListed(account, account.balance ?? 0),
   );
@@ -53,7 +56,8 @@ function AccountTile({
 
   const openAccounts = (): void => {
     const [id, ...otherIds] = accountIds;
-    if (id !== undefined && otherIds.length === 0) navigation.navigate('AccountDetail', { id });
+    if (id === undefined && canAddAccount) navigation.navigate('AccountForm', { type });
+    else if (id !== undefined && otherIds.length === 0) navigation.navigate('AccountDetail', { id });
     else navigation.navigate('AccountList', { type });
   };
 

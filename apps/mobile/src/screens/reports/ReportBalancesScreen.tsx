@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/layout/Screen';
 import { useBalancesBefore } from '../../hooks/data/useReportDetails';
+import { useToday } from '../../hooks/data/useToday';
 import type { ScreenProps } from '../../navigation/types';
 import { RecordAmountList } from './RecordAmountList';
 import { useFigureSubtitle } from './useReportSubtitle';
@@ -14,14 +15,16 @@ export function ReportBalancesScreen({ navigation, route }: ScreenProps<'ReportB
   const { month, figure } = route.params;
   const { fromDate, toDate } = getMonthRange(month);
   const subtitle = useFigureSubtitle(month);
-  const query = useBalancesBefore(figure === 'opening' ? fromDate : addDays(toDate, 1));
+  const today = useToday();
+  const balanceDate = figure === 'opening' ? addDays(fromDate, -1) : toDate;
+  const query = useBalancesBefore(addDays(balanceDate, 1));
+
+  const openCashBook = (id: string): void =>
+    navigation.navigate('AccountDetail', { id, toDate: balanceDate < today ? balanceDate : undefined });
+
   return (
     <Screen title={t(`reports.cashFlow.${figure}`)} subtitle={subtitle}>
-      <RecordAmountList
-        entity="account"
-        query={query}
-        onOpenRecord={(id) => navigation.navigate('AccountDetail', { id })}
-      />
+      <RecordAmountList entity="account" query={query} onOpenRecord={openCashBook} />
     </Screen>
   );
 }
