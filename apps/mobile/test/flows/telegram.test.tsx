@@ -7,6 +7,7 @@ import {
   fill,
   openFromMore,
   openNewEntry,
+  returnToForeground,
   setOnline,
   startSignedIn,
   tap,
@@ -67,6 +68,18 @@ describe('sending the report to Telegram', () => {
 
     expect(await screen.findByText('Telegram is unreachable')).toBeOnTheScreen();
     expect(bot.deliveredMessages).toHaveLength(7);
+  });
+
+  it('discards the rejected lines once a division is switched off, which shifts their indexes', async () => {
+    bot.refusalsByTitle.set('Total', 'unreachable');
+    await sendReport();
+    await screen.findByText('rejected');
+    await tap('Close');
+
+    phone.api.updateBusiness({ divisions: ['quarry', 'enterprise'] });
+    await returnToForeground(phone);
+
+    expect(await screen.findByText('Send to Telegram')).toBeOnTheScreen();
   });
 
   it('asks for the shown month in the language of the app, and waits 60 seconds', async () => {
@@ -152,6 +165,14 @@ describe('the Telegram settings', () => {
 
     await screen.findByText('The test message is sent');
     expect(bot.deliveredMessages).toEqual([{ chatId: '-100777', title: 'Oqtosh' }]);
+  });
+
+  it('show the result when the saved chat id is typed in another way', async () => {
+    await fill('Chat ID', '-100 1234567890');
+
+    await tap('Save and send a test');
+
+    expect(await screen.findByText('The test message is sent')).toBeOnTheScreen();
   });
 
   it('explain a refused test message', async () => {
