@@ -1,26 +1,48 @@
+import { hasGrant, hasRecordGrant, type Member } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useEntry } from '../../hooks/data/useEntries';
 import { useQueueActions, type QueueItem } from '../../hooks/data/useQueue';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSession } from '../../hooks/data/useSession';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 import { ButtonRow } from '../basics/ButtonRow';
+import { Stack } from '../layout/Stack';
 import { joinDetails } from '../lists/joinDetails';
 import { useAction } from '../overlays/useAction';
 import { useChangeSummary } from './useChangeSummary';
+
+/** The refusals that the owner can lift, after which the unchanged entry is accepted. */
+const OWNER_RESOLVABLE_CODES = ['permission_denied', 'period_closed', 'price_limit'] as const;
 
 interface RejectionActionsProps {
   change: QueueItem;
   onDiscarded?: () => void;
 }
 
+/** Returns `false` if the form of `change` would refuse any values. */
+function canFixChange(change: QueueItem, member: Member): boolean {
+  if (change.action === 'delete' || change.rejection?.code === 'record_deleted') return false;
+  const grant = change.action === 'create' ? 'create' : 'edit';
+  return change.entity === 'entry'
+    ? hasGrant(member, change.record.division, grant)
+    : hasRecordGrant(member, change.entity, grant);
+}
+
 /** Fix, Retry and Discard, for a change that is rejected or that waits for a rejected one. */
 export function RejectionActions({ change, onDiscarded }: RejectionActionsProps): ReactElement {
   const { t } = useTranslation();
+  const { member } = useSession();
   const { runAction } = useAction();
   const summarizeChange = useChangeSummary();
   const { openEntryEditForm, openRecordForm } = useOpenRecord();
   const { retryChange, discardChange, getDependents } = useQueueActions();
+  const hintCode = OWNER_RESOLVABLE_CODES.find((code) => code === change.rejection?.code);
+  const { formatMoney } = useFormatters();
+  const { data: partPayment } = useEntry(change.partPaymentId);
 
   const openForm = (): void =>
     change.entity === 'entry'
@@ -28,11 +50,15 @@ export function RejectionActions({ change, onDiscarded }: RejectionActionsProps)
       : openRecordForm(change.entity, { id: change.record.id });
 
   const describeDiscard = (): string => {
+    const paymentLines =
+      partPayment && !partPayment.deleted
+        ? ['', t('queue.discardKeepsPayment', { amount: formatMoney(partPayment.amount) })]
+        : [];
     const dependentLines = getDependents(change.id)
       .map(summarizeChange)
       .map(({ title, subtitle, value }) => `• ${joinDetails([title, subtitle, value])}`);
-    if (dependentLines.length === 0) return t('queue.discardMessage');
-    return [t('queue.discardMessage'), '', t('queue.discardDependents'), ...dependentLines].join('\n');
+    const dependentsHeading = dependentLines.length > 0 ? ['', t('queue.discardDependents')] : [];
+    return [t('queue.discardMessage'), ...paymentLines, ...dependentsHeading, ...dependentLines].join('\n');
   };
 
   const confirmDiscard = (): Promise<void> =>
@@ -50,17 +76,24 @@ export function RejectionActions({ change, onDiscarded }: RejectionActionsProps)
     });
 
   return (
-    <ButtonRow>
-      {change.action !== 'delete' && <Button isCompact label={t('queue.fix')} onPress={openForm} />}
-      {change.status === 'rejected' && (
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('common.retry')}
-          onPress={() => runAction({ run: () => retryChange(change.id) })}
-        />
+    <Stack gap="sm">
+      {hintCode && (
+        <AppText variant="secondary" tone="textPrimary">
+          {t(`queue.retryHints.${hintCode}`)}
+        </AppText>
       )}
-      <Button isCompact variant="destructive" label={t('queue.discard')} onPress={confirmDiscard} />
-    </ButtonRow>
+      <ButtonRow>
+        {canFixChange(change, member) && <Button isCompact label={t('queue.fix')} onPress={openForm} />}
+        {change.status === 'rejected' && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('common.retry')}
+            onPress={() => runAction({ run: () => retryChange(change.id) })}
+          />
+        )}
+        <Button isCompact variant="destructive" label={t('queue.discard')} onPress={confirmDiscard} />
+      </ButtonRow>
+    </Stack>
   );
 }
