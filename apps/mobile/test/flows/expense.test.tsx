@@ -84,6 +84,42 @@ describe('the expense form', () => {
     expect(phone.device.playHaptic).toHaveBeenCalledTimes(1);
   });
 
+  it('names the date in the toast of a back-dated expense', async () => {
+    await openExpenseForm();
+
+    await fill('Amount', '200000');
+    await tap('Date');
+    await tap('Yesterday');
+    await tap('Save');
+
+    expect(await screen.findByText('Saved for 14 April')).toBeOnTheScreen();
+  });
+
+  it('warns about an amount above the account’s balance', async () => {
+    await openExpenseForm();
+
+    await fill('Amount', '1200000');
+
+    expect(await screen.findByText(/This leaves −200 000 UZS in “Cash”/)).toBeOnTheScreen();
+  });
+
+  it('offers the remaining division when the chosen one is revoked', async () => {
+    const phone = createPhone();
+    phone.api.addRecord('account');
+    const cashier = phone.api.addStaff({ quarry: { create: true }, crusher: { create: true } });
+    await startSignedIn(phone, cashier);
+    await openNewEntry('Expense');
+    await fill('Amount', '200000');
+
+    phone.api.updateMember(cashier.uid, {
+      permissions: { quarry: { view: true }, crusher: { create: true } },
+    });
+    await returnToForeground(phone);
+    await waitFor(() => expect(screen.queryByRole('radio', { name: 'Quarry' })).toBeNull());
+
+    expect(screen.getByRole('radio', { name: 'Crusher' })).toBeOnTheScreen();
+  });
+
   it('keeps the input and says so when the phone cannot store it', async () => {
     const phone = await openExpenseForm();
     phone.storage.failOnce(/^setItem queue/);

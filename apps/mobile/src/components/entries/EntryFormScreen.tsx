@@ -44,6 +44,10 @@ export function EntryFormFrame<Values extends EntryFormValues, Fields>(
     value,
     label: t(`terms.divisions.${value}`),
   }));
+  // The chosen division is not among the options once its grant is revoked while the form is open.
+  const hasOtherDivision = divisionOptions.some(({ value }) => value !== division);
+  // A back-dated entry does not appear among today's, so its toast says where it is.
+  const isBackDated = !data.entry && date !== today;
   const subtitleParts = { division: t(`terms.divisions.${division}`), date: formatDayMonth(date) };
 
   return (
@@ -52,12 +56,13 @@ export function EntryFormFrame<Values extends EntryFormValues, Fields>(
         date === today ? t('entries.subtitleToday', subtitleParts) : joinDetails(Object.values(subtitleParts))
       }
       actions={<DateHeaderButton control={control} name="date" label={t('terms.fields.date')} />}
+      successMessage={isBackDated ? t('entries.savedForDate', { date: formatDayMonth(date) }) : undefined}
       {...screenProps}
     >
       {isDateClosed(closedPeriodIds, division, date) && (
         <ClosedPeriodNotice division={division} date={date} message={t('entries.chooseOpenDate')} />
       )}
-      {!data.entry && divisionOptions.length > 1 && (
+      {!data.entry && hasOtherDivision && (
         <ChipsField
           control={control}
           name="division"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipScroller } from '../../components/basics/Chip';
 import { EntryList } from '../../components/entries/EntryList';
+import { FloatingButton } from '../../components/layout/FloatingButton';
 import { Screen } from '../../components/layout/Screen';
 import { MonthButton } from '../../components/pickers/MonthButton';
 import { EmptyState, NoMatchState } from '../../components/states/EmptyState';
@@ -56,6 +57,7 @@ export function EntryListScreen(): ReactElement {
       actions={<MonthButton value={month} onChange={setMonth} />}
     >
       <EntryList query={entriesQuery} grouping="day" header={divisionChips} emptyState={emptyState} />
+      {addEntry && <FloatingButton label={t('home.newEntry')} onPress={addEntry} />}
       <NewEntrySheet {...sheetProps} />
     </Screen>
   );

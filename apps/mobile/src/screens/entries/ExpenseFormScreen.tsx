@@ -1,5 +1,6 @@
 import { EXPENSE_CATEGORIES } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AccountField } from '../../components/entries/AccountField';
@@ -11,6 +12,7 @@ import { MoneyField } from '../../components/forms/NumberField';
 import { RecentChipsField } from '../../components/forms/OptionFields';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
+import { OverdraftNotice } from '../enterprise/OverdraftNotice';
 
 function ExpenseForm({ data }: { data: EntryFormData }): ReactElement {
   const { entry, commonValues, defaultAccountId, recentEntries } = data;
@@ -24,6 +26,7 @@ function ExpenseForm({ data }: { data: EntryFormData }): ReactElement {
     loanId: entry?.loanId ?? null,
   });
   const { control } = form;
+  const accountId = useWatch({ control, name: 'accountId' });
   const isLoanInterest = Boolean(entry?.loanId);
 
   return (
@@ -34,6 +37,7 @@ function ExpenseForm({ data }: { data: EntryFormData }): ReactElement {
       total={<AmountTotal control={control} name="amount" />}
     >
       <MoneyField control={control} name="amount" label={t('terms.fields.amount')} autoFocus={!entry} />
+      <OverdraftNotice control={control} name="amount" accountId={accountId} entryId={data.id} />
       {!isLoanInterest && (
         <RecentChipsField
           control={control}
