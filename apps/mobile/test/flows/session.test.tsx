@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { loseRequest } from '../fakes/api/failures';
 import {
@@ -66,6 +66,19 @@ describe('sign-in', () => {
 
     expect(await screen.findByText(/Cannot reach the server.*try again/)).toBeOnTheScreen();
     expect(await findInput('Login')).toHaveDisplayValue('owner');
+  });
+
+  it('ignores the keyboard’s Go key while a sign-in is running', async () => {
+    const phone = createPhone();
+    phone.api.failAlways(/login/, () => new Promise(() => {}));
+    startApp(phone);
+    await submitCredentials(phone.api.owner);
+    await screen.findByRole('button', { name: 'Sign in', busy: true });
+
+    const passwordInput = await findInput('Password');
+    await act(async () => fireEvent(passwordInput, 'submitEditing'));
+
+    expect(phone.api.requests).toHaveLength(1);
   });
 
   it('sends nothing while a field is empty', async () => {

@@ -65,7 +65,9 @@ export function SignInScreen({ signOutReason }: { signOutReason: SignOutReason |
   const { describeError } = useErrorText();
   const signIn = useSignIn();
   const { control, handleSubmit, setFocus } = useAppForm({ login: '', password: '' }, parseCredentials);
-  const submitForm = handleSubmit((credentials) => signIn.mutate(credentials));
+  const submitForm = handleSubmit((credentials) => {
+    if (!signIn.isPending) signIn.mutate(credentials);
+  });
 
   return (
     <CenteredPage>

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/basics/Button';
 import { useAction } from '../../components/overlays/useAction';
 import { useSignOut } from '../../hooks/data/useAuth';
-import { useSyncStatus } from '../../hooks/data/useSyncStatus';
+import { useUnsentCount } from '../../hooks/data/useUnsentCount';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { runAction } = useAction();
   const signOut = useSignOut();
-  const { pendingCount, rejectedCount, unreadableCount } = useSyncStatus();
-  const unsentCount = pendingCount + rejectedCount + unreadableCount;
+  const unsentCount = useUnsentCount();
 
   const confirmSignOut = (): Promise<void> =>
     runAction({

@@ -10,8 +10,8 @@ import { joinDetails } from '../../components/lists/joinDetails';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { ENTITY_ICONS } from '../../components/records/appearance';
-import { useQueue } from '../../hooks/data/useQueue';
 import { useSession } from '../../hooks/data/useSession';
+import { useUnsentCount } from '../../hooks/data/useUnsentCount';
 import { SignOutButton } from '../auth/SignOutButton';
 import { EnterpriseTiles } from '../enterprise/EnterpriseTiles';
 import { PreferencesCard } from './PreferencesCard';
@@ -83,7 +83,7 @@ function OwnerLinks(): ReactElement {
 function PhoneLinks(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const unsentCount = useQueue().items.length;
+  const unsentCount = useUnsentCount();
   return (
     <RowGroup>
       <ListRow
