@@ -49,7 +49,7 @@ function TaskRow({
   );
 }
 
-/** The owner's first five tasks. Each is ticked by the existence of such a record. */
+/** The owner's first five tasks. Each is ticked by the existence of such a record, and all are hidden once done. */
 export function Checklist({ onAddEntry }: { onAddEntry: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const { openRecordForm } = useOpenRecord();
@@ -83,14 +83,15 @@ export function Checklist({ onAddEntry }: { onAddEntry: () => void }): ReactElem
         </View>
         <ProgressBar label={progressText} ratio={doneTasks.length / TASKS.length} />
       </View>
-      {TASKS.map((task) => (
-        <TaskRow
-          key={task}
-          label={t(`home.checklist.${task}`)}
-          isDone={doneTasks.includes(task)}
-          onPress={() => (task === 'entry' ? onAddEntry() : openRecordForm(task))}
-        />
-      ))}
+      {doneTasks.length < TASKS.length &&
+        TASKS.map((task) => (
+          <TaskRow
+            key={task}
+            label={t(`home.checklist.${task}`)}
+            isDone={doneTasks.includes(task)}
+            onPress={() => (task === 'entry' ? onAddEntry() : openRecordForm(task))}
+          />
+        ))}
     </RowGroup>
   );
 }
@@ -103,6 +104,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
+    paddingVertical: SPACING.sm,
     paddingHorizontal: 14,
   },
   grow: { flex: 1 },

@@ -24,6 +24,7 @@ function CashCard({ accounts }: { accounts: AccountWithBalance[] }): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, currencyLabel } = useFormatters();
+  const balance = sumBalances(accounts);
   const details = ACCOUNT_TYPES.map((type) => ({
     label: t(`terms.accountTypes.${type}`),
     value: formatAmount(sumBalances(accounts.filter((account) => account.type === type))),
@@ -32,7 +33,8 @@ function CashCard({ accounts }: { accounts: AccountWithBalance[] }): ReactElemen
   return (
     <SummaryCard
       label={t('home.cashAndBank')}
-      value={formatAmount(sumBalances(accounts))}
+      value={formatAmount(balance)}
+      tone={balance < 0 ? 'negative' : undefined}
       unit={currencyLabel}
       details={details}
     />
@@ -45,16 +47,18 @@ function DebtCard({ entity, amounts }: { entity: keyof typeof DEBT_CARDS; amount
   const { formatAmount, formatCount } = useFormatters();
   const { labelKey, noun, route } = DEBT_CARDS[entity];
   const { owedAmount, owedCount, advanceAmount } = summarizeDebts(amounts);
+
+  const describeDebts = (): string => {
+    if (advanceAmount > 0) return t('home.advances', { amount: formatAmount(advanceAmount) });
+    return owedCount > 0 ? formatCount(owedCount, noun) : t('enterprise.nothingOwed');
+  };
+
   return (
     <MetricCard
       {...ENTITY_ICONS[entity]}
       label={t(labelKey)}
       value={formatAmount(owedAmount)}
-      caption={
-        advanceAmount > 0
-          ? t('home.advances', { amount: formatAmount(advanceAmount) })
-          : formatCount(owedCount, noun)
-      }
+      caption={describeDebts()}
       onPress={() => navigation.navigate(route)}
     />
   );
