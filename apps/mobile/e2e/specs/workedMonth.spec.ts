@@ -318,7 +318,7 @@ async function expectMonthlyReport(phone) {
 
 async function closeMonth(phone) {
   await phone.openFromMore('Close period');
-  await expect(phone.getByText(month.name)).toBeVisible();
+  await month.chooseMonth(phone);
   for (const division of ['Quarry', 'Crusher', 'Enterprise']) {
     await expect(phone.getByText(`Check the data to close ${division}.`)).toBeVisible();
     await phone.tap('Check data');

@@ -19,11 +19,14 @@ export function findPastMonth(dayCount) {
       await phone.tap(new RegExp(`^${day} ${month.format('MMMM')}`));
       await expect(phone.page.getByRole('dialog')).toBeHidden();
     },
-    /** Chooses the month with the header's calendar button, which must show the current month. */
+    /** Chooses the month with the header's calendar button, which must not show an earlier one. */
     async chooseMonth(phone) {
       await phone.tap('Choose a month');
-      if (month.year() < currentMonth.year()) await phone.tap('Earlier');
-      await phone.getByRole('radio', name).click();
+      await expect(phone.getByRole('radio', /^January/)).toBeVisible();
+      const option = phone.getByRole('radio', name);
+      if (await option.isHidden()) await phone.tap('Earlier');
+      await option.click();
+      await expect(phone.page.getByRole('dialog')).toBeHidden();
     },
   };
 }
