@@ -18,8 +18,9 @@ export interface StoredPosting {
   /**
    * `reference` has a 0 for each record that an entry names without posting to it, such as the product of a
    * blasting. A record is then in use exactly when it has a monthly total.
+   * `customer_payment` has each customer's payments, which a `customer` total nets against the charges.
    */
-  ledger: Ledger | 'reference';
+  ledger: Ledger | 'reference' | 'customer_payment';
   subjectId: string;
   division: Division;
   month: string;
@@ -36,7 +37,10 @@ export function getStoredPostings(row: RecordRow | null): StoredPosting[] {
   const references = getEntryReferences(entry)
     .filter(({ id }) => !postings.some(({ subjectId }) => subjectId === id))
     .map(({ id }) => ({ ledger: 'reference' as const, subjectId: id, value: 0 }));
-  return [...postings, ...references].map(({ ledger, subjectId, value }) => {
+  const payments = postings
+    .filter(({ ledger, value }) => ledger === 'customer' && value < 0)
+    .map(({ subjectId, value }) => ({ ledger: 'customer_payment' as const, subjectId, value: -value }));
+  return [...postings, ...references, ...payments].map(({ ledger, subjectId, value }) => {
     return { table, entryId, ledger, subjectId, division: entry.division, month, value };
   });
 }

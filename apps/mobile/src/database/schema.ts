@@ -1,5 +1,5 @@
 /** Raise this when the tables, the stored JSON or the posting rules change. The replica is then rebuilt. */
-export const SCHEMA_VERSION = 2;
+export const SCHEMA_VERSION = 3;
 
 // `record` is the JSON that screens show: the server's record with the queued changes applied.
 // `sync_state` and `server_record` are NULL unless the record has a queued change.

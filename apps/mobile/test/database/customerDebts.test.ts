@@ -38,6 +38,53 @@ describe('getDebtAges', () => {
     });
   });
 
+  it.each([
+    ['2026-04-15', 'upTo30Days'],
+    ['2026-03-16', 'upTo30Days'],
+    ['2026-03-15', 'upTo60Days'],
+    ['2026-02-14', 'upTo60Days'],
+    ['2026-02-13', 'over60Days'],
+  ])('puts a sale of %s into %s', async (date, bucket) => {
+    const { addSale, readDebtAge } = arrangeCustomer();
+    addSale(date, 500);
+
+    expect((await readDebtAge()).amounts[bucket]).toBe(500);
+  });
+
+  it.each([
+    [49.99, null],
+    [50, '2025-12-31'],
+    [149.99, '2025-12-31'],
+    [150, '2026-01-01'],
+    [250, '2026-01-31'],
+    [350, '2026-03-01'],
+  ])('after a payment of %d, dates the oldest unpaid debt %s', async (paidAmount, expectedDate) => {
+    const { addSale, addPayment, readDebtAge } = arrangeCustomer({ openingDebt: 50 });
+    for (const date of ['2025-12-31', '2026-01-01', '2026-01-31', '2026-03-01']) addSale(date, 100);
+    addPayment('2026-01-15', paidAmount);
+
+    expect((await readDebtAge()).oldestUnpaidDate).toBe(expectedDate);
+  });
+
+  it('dates a debt from the refund that caused it', async () => {
+    const { addPayment, readDebtAge } = arrangeCustomer({ openingDebt: -300 });
+    addPayment('2026-02-20', 500, 'refund');
+
+    expect((await readDebtAge()).oldestUnpaidDate).toBe('2026-02-20');
+  });
+
+  it('does not count a deleted payment', async () => {
+    const { api, addSale, addPayment } = arrangeCustomer();
+    const { customerId } = addSale('2026-01-10', 500);
+    addSale('2026-03-10', 200);
+    const payment = addPayment('2026-03-20', 500);
+    const phone = await startSignedInPhone(api);
+
+    await phone.deleteRecord('entry', payment.id);
+
+    expect((await phone.read(getDebtAges, '2026-04-15'))[customerId].oldestUnpaidDate).toBe('2026-01-10');
+  });
+
   it('ages an opening debt that has no entries', async () => {
     const { readDebtAge } = arrangeCustomer({ openingDebt: 1000 });
 

@@ -27,6 +27,8 @@ async function recalculateFromEntries(database) {
   const rows = entries
     .flatMap(getPostings)
     .map((posting) => ({ ...posting, month: getMonth(posting.date), total: posting.value }));
+  const paymentRows = rows.filter(({ ledger, total }) => ledger === 'customer' && total < 0);
+  rows.push(...paymentRows.map((row) => ({ ...row, ledger: 'customer_payment', total: -row.total })));
   for (const workerId of new Set(entries.flatMap(({ workerIds }) => workerIds))) {
     const [worker] = await listWorkers(database, workerId);
     rows.push(...months.flatMap((month) => calculateWageTotals(worker, entries, month, 'UZS')));

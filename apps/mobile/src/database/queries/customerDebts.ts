@@ -2,10 +2,10 @@
 import {
   calculateDebtAge,
   fromHundredths,
-  groupBy,
+  getDebtAgeStartDates,
   toHundredths,
+  type ChargeSummary,
   type DebtAge,
-  type DebtCharge,
 } from '@toshdaftar/domain';
 
 import { selectJsonRows } from '../sql';
@@ -21,24 +21,45 @@ export interface CustomerPayment {
   amount: number;
 }
 
+// A charge is what a credit sale or a refund adds to the debt.
 const FROM_CHARGES = `FROM postings WHERE ledger = 'customer' AND subject_id = customer_id AND value > 0`;
+const FROM_MONTHLY_CHARGES = `FROM monthly_totals
+  WHERE subject_id = customer_id AND ledger IN ('customer', 'customer_payment')`;
 
-/** Reads each debtor's charges day by day from the newest, and stops once they cover the debt. */
-function listNewestCharges(
+/**
+ * The unpaid charges are the newest ones that add up to the debt. Stored totals give the month of the oldest
+ * of them, so postings are read only for that month and for the last 60 days.
+ */
+function listChargeSummaries(
   database: SqlDatabase,
   debtors: readonly CustomerWithDebt[],
-): Promise<(DebtCharge & { customerId: string })[]> {
-  const dayTotal = `(SELECT SUM(value) ${FROM_CHARGES} AND date = day)`;
+  today: string,
+): Promise<(ChargeSummary & { customerId: string; debt: number })[]> {
+  const startDates = getDebtAgeStartDates(today);
   return database.getAllAsync(
-    `WITH RECURSIVE days (customer_id, day, remaining_debt) AS (
-       SELECT customer_id, (SELECT MAX(date) ${FROM_CHARGES}), debt
-       FROM (${selectJsonRows(['customer_id', 'debt'])})
-       UNION ALL
-       SELECT customer_id, (SELECT MAX(date) ${FROM_CHARGES} AND date < day), remaining_debt - ${dayTotal}
-       FROM days WHERE day IS NOT NULL AND remaining_debt > 0)
-     SELECT customer_id AS customerId, day AS date, ${dayTotal} AS value
-     FROM days WHERE day IS NOT NULL AND remaining_debt > 0`,
-    [JSON.stringify(debtors.map(({ id, debt }) => [id, toHundredths(debt)]))],
+    `WITH oldest_months AS MATERIALIZED (
+       SELECT customer_id, debt, (
+         SELECT MAX(month)
+         FROM (SELECT month, SUM(SUM(total)) OVER (ORDER BY month DESC ROWS UNBOUNDED PRECEDING) AS charged
+               ${FROM_MONTHLY_CHARGES} GROUP BY month)
+         WHERE charged >= debt) AS oldest_month
+       FROM (${selectJsonRows(['customer_id', 'debt'])})),
+     debtors AS MATERIALIZED (
+       SELECT *, (SELECT IFNULL(SUM(total), 0) ${FROM_MONTHLY_CHARGES} AND month > oldest_month) AS charged_later
+       FROM oldest_months)
+     SELECT customer_id AS customerId, debt,
+       (SELECT IFNULL(SUM(value), 0) ${FROM_CHARGES} AND date >= ?2) AS last30DaysTotal,
+       (SELECT IFNULL(SUM(value), 0) ${FROM_CHARGES} AND date >= ?3) AS last60DaysTotal,
+       (SELECT MAX(date)
+        FROM (SELECT date, SUM(value) OVER (ORDER BY date DESC) AS charged
+              ${FROM_CHARGES} AND date BETWEEN oldest_month || '-01' AND oldest_month || '-31')
+        WHERE charged + charged_later >= debt) AS oldestUnpaidDate
+     FROM debtors`,
+    [
+      JSON.stringify(debtors.map(({ id, debt }) => [id, toHundredths(debt)])),
+      startDates.upTo30Days,
+      startDates.upTo60Days,
+    ],
   );
 }
 
@@ -49,9 +70,9 @@ export async function getDebtAges(
   customerId?: string,
 ): Promise<DebtAges> {
   const debtors = (await listCustomers(database, customerId)).filter(({ debt }) => debt > 0);
-  const charges = groupBy(await listNewestCharges(database, debtors), (charge) => charge.customerId);
+  const summaries = await listChargeSummaries(database, debtors, today);
   return Object.fromEntries(
-    debtors.map(({ id, debt }) => [id, calculateDebtAge(debt, charges.get(id) ?? [], today)]),
+    summaries.map((summary) => [summary.customerId, calculateDebtAge(fromHundredths(summary.debt), summary)]),
   );
 }
 
@@ -61,8 +82,8 @@ export async function findLastPayment(
 ): Promise<CustomerPayment | null> {
   const [row] = await database.getAllAsync<{ date: string; value: number }>(
     `SELECT date, value FROM postings
-     WHERE ledger = 'customer' AND subject_id = ? AND value < 0 ${NEWEST_FIRST} LIMIT 1`,
+     WHERE ledger = 'customer_payment' AND subject_id = ? ${NEWEST_FIRST} LIMIT 1`,
     [customerId],
   );
-  return row ? { date: row.date, amount: fromHundredths(-row.value) } : null;
+  return row ? { date: row.date, amount: fromHundredths(row.value) } : null;
 }
