@@ -1,4 +1,4 @@
-import type { Entry, Ledger } from '@toshdaftar/domain';
+import { getMonth, type Entry, type Ledger } from '@toshdaftar/domain';
 
 import { parseRecordColumns } from '../records';
 import { joinConditions, JSON_LIST, selectJsonRows } from '../sql';
@@ -33,6 +33,17 @@ export interface LedgerEntry extends ListedEntry {
 }
 
 type PostingRow = EntryColumns & { value: number };
+
+const SPAN_COLUMNS = [
+  'row_index',
+  'span_month',
+  'start_date',
+  'start_order',
+  'start_key',
+  'last_date',
+  'last_order',
+  'last_key',
+];
 
 function selectSubjectRows(
   database: SqlDatabase,
@@ -74,22 +85,33 @@ function selectLedgerRows(
   );
 }
 
-/** Adds each row's own month, up to and including the row, to the stored totals of the earlier months. */
+/**
+ * Returns the ledger total after each of `rows`, which are newest first. A row continues from the row below it
+ * in the same month, or else from the stored totals of the earlier months, so no posting is read twice.
+ */
 async function sumTotalsAfter(
   database: SqlDatabase,
   ledger: Ledger,
   subjectId: string,
   rows: readonly PostingRow[],
 ): Promise<number[]> {
+  const spans = rows.map((row, index) => {
+    const month = getMonth(row.date);
+    const olderRow = rows[index + 1];
+    const start = olderRow && getMonth(olderRow.date) === month ? getEntryCursor(olderRow) : [month, 0, 0];
+    return [index, month, ...start, ...getEntryCursor(row)];
+  });
   const totals = await database.getAllAsync<{ total: number }>(
-    `WITH positions AS MATERIALIZED (${selectJsonRows(['last_date', 'last_order', 'last_key'])})
+    `WITH spans AS MATERIALIZED (${selectJsonRows(SPAN_COLUMNS)})
      SELECT (SELECT IFNULL(SUM(total), 0) FROM monthly_totals
-             WHERE ledger = ?2 AND subject_id = ?3 AND month < substr(last_date, 1, 7))
-          + (SELECT IFNULL(SUM(value), 0) FROM postings
-             WHERE ledger = ?2 AND subject_id = ?3 AND date > substr(last_date, 1, 7)
-               AND (date, created_order, entry_key) <= (last_date, last_order, last_key)) AS total
-     FROM positions`,
-    [JSON.stringify(rows.map(getEntryCursor)), ledger, subjectId],
+             WHERE ledger = ?2 AND subject_id = ?3 AND month < span_month)
+          + SUM((SELECT IFNULL(SUM(value), 0) FROM postings
+                 WHERE ledger = ?2 AND subject_id = ?3
+                   AND (date, created_order, entry_key) > (start_date, start_order, start_key)
+                   AND (date, created_order, entry_key) <= (last_date, last_order, last_key)))
+            OVER (PARTITION BY span_month ORDER BY row_index DESC) AS total
+     FROM spans ORDER BY row_index`,
+    [JSON.stringify(spans), ledger, subjectId],
   );
   return totals.map(({ total }) => total);
 }
