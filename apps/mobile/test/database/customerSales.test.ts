@@ -57,6 +57,14 @@ describe('listCustomerPlates', () => {
 
     expect(await readReplica(listCustomerPlates, customer.id)).toEqual(['B', 'A']);
   });
+
+  it('lists a plate once however it was spaced', async () => {
+    const { addSale, customer, readReplica } = createBusiness();
+    addSale({ date: '2026-04-01', vehiclePlate: '01A247KB' });
+    addSale({ date: '2026-04-02', vehiclePlate: '01 A 247 KB' });
+
+    expect(await readReplica(listCustomerPlates, customer.id)).toEqual(['01 A 247 KB']);
+  });
 });
 
 describe('listDayWorkerIds', () => {

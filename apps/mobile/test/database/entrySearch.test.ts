@@ -36,13 +36,26 @@ async function explainQuery(database, runQuery, query) {
 }
 
 describe('searchEntries', () => {
-  it.each(['417', '30a417kb', '30 A 417 KB', '417 КВ'])('finds a truck plate by "%s"', async (query) => {
-    const entries = await searchSales(
-      [{ vehiclePlate: '30 A 417 KB' }, { vehiclePlate: '01 654 TBA' }],
-      query,
-    );
+  it.each(['417', '30a417kb', '30 A 417 KB', '417 КВ', '30а417кв'])(
+    'finds a truck plate by "%s"',
+    async (query) => {
+      const entries = await searchSales(
+        [{ vehiclePlate: '30 A 417 KB' }, { vehiclePlate: '01 654 TBA' }],
+        query,
+      );
 
-    expect(entries).toMatchObject([{ vehiclePlate: '30 A 417 KB' }]);
+      expect(entries).toMatchObject([{ vehiclePlate: '30 A 417 KB' }]);
+    },
+  );
+
+  it('finds a plate that was entered in Cyrillic by its Latin letters', async () => {
+    expect(await searchSales([{ vehiclePlate: '30 н 417 кв' }], '30H417KB')).toHaveLength(1);
+  });
+
+  it('finds a note by Cyrillic words that could also be a plate', async () => {
+    expect(await searchSales([{ note: '2 tonna' }, { note: '2 qop' }], '2 тонна')).toMatchObject([
+      { note: '2 tonna' },
+    ]);
   });
 
   it('finds a Cyrillic note by all of the Latin words, in any order', async () => {

@@ -4,6 +4,7 @@ import { assertNoIssues, type FieldIssue } from '../errors';
 import { MAX_WORKER_COUNT } from '../limits';
 import { ENTRY_KINDS, EXPENSE_CATEGORIES, type EntryFields, type EntryKind } from '../model/entry';
 import { UNITS } from '../model/masterRecords';
+import { normalizePlate } from '../text/plateSearch';
 import {
   bagKgSchema,
   densitySchema,
@@ -17,8 +18,8 @@ import {
 import { castFields, createRule, parseFields } from '../validation/parseFields';
 import { booleanSchema, WRONG_TYPE_REASON } from '../validation/primitiveSchemas';
 import {
-  castToUpperCase,
   createEnumSchema,
+  createTextTransform,
   dateSchema,
   divisionSchema,
   hasUniqueItems,
@@ -66,7 +67,7 @@ const baseEntrySchema = object({
   inputProductId: referenceSchema,
   inputQty: positiveQuantitySchema.nullable().default(null),
   expenseCategory: createEnumSchema(EXPENSE_CATEGORIES).nullable().default(null),
-  vehiclePlate: nameSchema.transform(castToUpperCase).nullable().default(null),
+  vehiclePlate: nameSchema.transform(createTextTransform(normalizePlate)).nullable().default(null),
   reason: noteSchema.nullable().default(null),
   note: noteSchema.nullable().default(null),
 });

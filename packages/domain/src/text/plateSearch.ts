@@ -10,3 +10,8 @@ export function parsePlateQuery(query: string): string | null {
   const plate = Array.from(query.toUpperCase(), (letter) => LATIN_BY_HOMOGLYPH[letter] ?? letter).join('');
   return LATIN_PLATE.test(plate) ? plate : null;
 }
+
+/** Returns the stored form of a typed plate, which is the same on either keyboard. */
+export function normalizePlate(text: string): string {
+  return parsePlateQuery(text) ?? text.toUpperCase();
+}

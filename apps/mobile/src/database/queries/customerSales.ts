@@ -29,12 +29,12 @@ export async function findLastSale(database: SqlDatabase, filter: LastSaleFilter
   return row ? (JSON.parse(row.record) as Entry) : null;
 }
 
-/** Returns the distinct plates of the customer's sales, the most recently used first. */
+/** Returns the customer's plates, each in its latest spacing, the most recently used first. */
 export async function listCustomerPlates(database: SqlDatabase, customerId: string): Promise<string[]> {
   const rows = await database.getAllAsync<{ plate: string }>(
-    `SELECT record ->> '$.vehiclePlate' AS plate
+    `SELECT record ->> '$.vehiclePlate' AS plate, MIN(position) AS newest_position
      FROM (${CUSTOMER_HISTORY}) CROSS JOIN entries USING (entry_key)
-     WHERE plate IS NOT NULL GROUP BY plate ORDER BY MIN(position) LIMIT ${PLATE_COUNT}`,
+     WHERE plate IS NOT NULL GROUP BY replace(plate, ' ', '') ORDER BY newest_position LIMIT ${PLATE_COUNT}`,
     [customerId],
   );
   return rows.map(({ plate }) => plate);

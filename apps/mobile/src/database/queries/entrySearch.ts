@@ -19,11 +19,20 @@ function buildTermsSql(terms: readonly string[]): string {
   return terms.map(() => 'instr(search_text, ?) > 0').join(' AND ');
 }
 
-function getTextCondition(query: string): Condition {
+/** The longest term is usually the rarest, so most entries are ruled out by one comparison. */
+function getTermsCondition(terms: readonly string[]): Condition {
+  return [buildTermsSql(terms), ...[...terms].sort((left, right) => right.length - left.length)];
+}
+
+/** A Cyrillic query may be words or a plate. Its numbers are the same in both, and are compared first. */
+function getTextConditions(query: string): Condition[] {
   const terms = getSearchTerms(query);
   const plateTerms = getSearchTerms(parsePlateQuery(query) ?? query);
-  if (plateTerms.join(' ') === terms.join(' ')) return [buildTermsSql(terms), ...terms];
-  return [`(${buildTermsSql(terms)} OR ${buildTermsSql(plateTerms)})`, ...terms, ...plateTerms];
+  if (plateTerms.join(' ') === terms.join(' ')) return [getTermsCondition(terms)];
+  return [
+    getTermsCondition(query.match(/\d+/g) ?? []),
+    [`(${buildTermsSql(terms)} OR ${buildTermsSql(plateTerms)})`, ...terms, ...plateTerms],
+  ];
 }
 
 /** Returns one page of the entries whose truck plate, note and reason contain every word of `query`, newest first. */
@@ -33,7 +42,7 @@ export async function searchEntries(
   cursor: EntryCursor | null = null,
 ): Promise<Page<ListedEntry>> {
   if (getSearchTerms(query).length === 0) return { items: [], nextCursor: null };
-  const where = joinConditions([getTextCondition(query), getUpperBound(cursor, undefined)]);
+  const where = joinConditions([...getTextConditions(query), getUpperBound(cursor, undefined)]);
   const rows = await database.getAllAsync<EntryColumns>(
     `SELECT record, sync_state, date, created_order, entry_key FROM entries INDEXED BY entries_with_search_text
      WHERE deleted = 0 AND search_text <> '' AND ${where.sql} ${NEWEST_FIRST} LIMIT ?`,
