@@ -9,12 +9,24 @@ export interface DocumentMetadata {
   hasPendingChanges: boolean;
 }
 
+/** A table of up to this many rows fits on the first page. */
+const SINGLE_GROUP_ROW_COUNT = 14;
+const GROUP_ROW_COUNT = 10;
+
 function escapeHtml(text: string): string {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;').replace(/"/g, '&quot;');
 }
 
 function renderField({ label, value }: LabelledValue): string {
   return `<dt>${escapeHtml(label)}</dt><dd>${escapeHtml(value)}</dd>`;
+}
+
+/** WebKit prints each group as a table of its own: see the end of `DOCUMENT_STYLES`. */
+function groupRows(rows: readonly TableRow[]): (readonly TableRow[])[] {
+  if (rows.length <= SINGLE_GROUP_ROW_COUNT) return [rows];
+  return Array.from({ length: Math.ceil(rows.length / GROUP_ROW_COUNT) }, (_, index) =>
+    rows.slice(index * GROUP_ROW_COUNT, (index + 1) * GROUP_ROW_COUNT),
+  );
 }
 
 function renderTable({ columns, rows }: DocumentContent): string {
@@ -25,10 +37,14 @@ function renderTable({ columns, rows }: DocumentContent): string {
     );
     return `<tr${isTotal ? ' class="total"' : ''}>${rowCells.join('')}</tr>`;
   };
+  const groupHeader = `<tr class="group-header">${headerCells.join('')}</tr>`;
+  const groups = groupRows(rows).map(
+    (group) => `<tbody>${groupHeader}${group.map(renderRow).join('\n')}</tbody>`,
+  );
   // Totals are body rows, because a `tfoot` would be repeated on every page.
   return `<table>
 <thead><tr>${headerCells.join('')}</tr></thead>
-<tbody>${rows.map(renderRow).join('\n')}</tbody>
+${groups.join('\n')}
 </table>`;
 }
 

@@ -1,4 +1,6 @@
 // Android takes its margins from `@page`. iOS takes the same ones from the print options in `phoneDevice`.
+// WebKit, which prints on iOS, neither repeats a `thead` nor keeps a row on one page. It does keep an inline
+// table whole, so there each group of rows is one, with its own header.
 // Emphasis uses borders and weight, because printing may drop backgrounds.
 export const DOCUMENT_STYLES = `
 @page {
@@ -59,4 +61,15 @@ footer { padding-top: 14pt; break-inside: avoid; }
 .signatures { display: flex; gap: 24pt; margin-top: 48pt; }
 .signatures p { flex: 1; padding-top: 3pt; border-top: 0.75pt solid; }
 .signatures span { display: block; font-size: 8pt; }
+.group-header { display: none; }
+@supports (background: -webkit-named-image(name)) {
+  table { display: block; font-size: 8.5pt; orphans: 1; widows: 1; }
+  thead { display: none; }
+  th, td { padding-block: 2.5pt; }
+  tbody, footer { width: 100%; vertical-align: top; }
+  tbody { display: inline-table; }
+  footer { display: inline-block; }
+  .group-header { display: table-row; }
+  .date, .reference, .number { min-width: 60pt; }
+}
 `;

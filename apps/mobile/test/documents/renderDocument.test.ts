@@ -4,7 +4,7 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { createFormatters } from '../../src/i18n/formatters';
 
 /** Returns the HTML of a document in which every string is `text`. */
-function renderText(text, { hasPendingChanges = false } = {}) {
+function renderText(text, { hasPendingChanges = false, rowCount = 1 } = {}) {
   const { t } = createI18n('en');
   const today = '2026-04-15';
   const formatters = createFormatters({
@@ -20,7 +20,7 @@ function renderText(text, { hasPendingChanges = false } = {}) {
     fileNameParts: [],
     fields: [{ label: text, value: text }],
     columns: [{ label: text, type: 'text' }],
-    rows: [{ cells: [text] }],
+    rows: Array(rowCount).fill({ cells: [text] }),
     result: { label: text, value: text },
     footnote: text,
     signatories: [text],
@@ -38,6 +38,16 @@ describe('renderDocument', () => {
 
     expect(html).not.toContain('<b>');
     expect(html).toContain('&lt;b&gt;&quot;Tosh&quot; &amp; Co&lt;/b&gt;');
+  });
+
+  it.each([
+    [14, [14]],
+    [20, [10, 10]],
+    [21, [10, 10, 1]],
+  ])('puts %i rows under group headers as %j', (rowCount, expectedRowCounts) => {
+    const groups = renderText('Text', { rowCount }).split('<tbody><tr class="group-header">').slice(1);
+
+    expect(groups.map((group) => group.match(/<td /g).length)).toEqual(expectedRowCounts);
   });
 
   it.each([true, false])('mentions pending entries only if there are some: %s', (hasPendingChanges) => {
