@@ -14,7 +14,7 @@ function describeEntry(entry: Entry, { recordNames }: StatementData, context: Te
 
 /** Names the closing figure, which is shown without its sign. */
 export function getClosingDebtLabel(
-  { closingDebt, toDate }: StatementData,
+  { closingDebt, toDate }: Pick<StatementData, 'closingDebt' | 'toDate'>,
   { t, formatDate }: TextContext,
 ): string {
   return t(closingDebt < 0 ? 'documents.statement.advanceOn' : 'documents.statement.debtOn', {

@@ -1,6 +1,11 @@
 import { getMonthRange, MASTER_ENTITIES, RuleError, sumMoney } from '@toshdaftar/domain';
 
-import { findDeliveryNote, findPayslip, findStatement } from '../../src/database/queries/documents';
+import {
+  findDeliveryNote,
+  findPayslip,
+  findStatement,
+  findStatementSummary,
+} from '../../src/database/queries/documents';
 import { listCustomers, listWorkers } from '../../src/database/queries/masterRecords';
 import { createFakeApi } from '../fakes/api/fakeApi';
 import { createPicker, listChoosableRecords, pickCreate, pickWrite } from '../fakes/randomWrites';
@@ -62,6 +67,25 @@ describe.each(SEEDS)('after the random writes of seed %d', (seed) => {
     }
 
     expect(rowCount).toBeGreaterThan(0);
+  });
+
+  it('a statement’s summary has the totals of its rows', async () => {
+    const phone = await startPhoneWithRandomHistory(seed);
+    const range = { fromDate: '2026-03-02', toDate: '2026-04-10' };
+    const customers = await phone.read(listCustomers);
+
+    for (const { id } of customers) {
+      const { rows, openingDebt, closingDebt } = await phone.read(findStatement, id, range);
+      expect(await phone.read(findStatementSummary, id, range)).toMatchObject({
+        openingDebt,
+        closingDebt,
+        entryCount: rows.length,
+        soldAmount: sumMoney(rows.map(({ soldAmount }) => soldAmount)),
+        paidAmount: sumMoney(rows.map(({ paidAmount }) => paidAmount)),
+      });
+    }
+
+    expect(customers).not.toHaveLength(0);
   });
 
   it('each payslip starts from the previous one, and the last closes on the unpaid amount', async () => {

@@ -14,12 +14,15 @@ export interface StatementRow {
 }
 
 /** `openingDebt` + `soldAmount` − `paidAmount` = `closingDebt`. A negative debt is an advance. */
-export interface Statement {
+export interface StatementTotals {
   openingDebt: number;
-  rows: StatementRow[];
   soldAmount: number;
   paidAmount: number;
   closingDebt: number;
+}
+
+export interface Statement extends StatementTotals {
+  rows: StatementRow[];
 }
 
 export interface StatementInput {
@@ -28,6 +31,11 @@ export interface StatementInput {
   earlierTotal: number;
   /** The customer's sales, payments and refunds within the statement's dates, oldest first. */
   entries: readonly Entry[];
+}
+
+/** Whatever was sold and did not add to the debt was paid. */
+export function calculateStatementTotals(totals: Omit<StatementTotals, 'paidAmount'>): StatementTotals {
+  return { ...totals, paidAmount: sumMoney([totals.openingDebt, totals.soldAmount, -totals.closingDebt]) };
 }
 
 function getDebtChange(entry: Entry): number {
@@ -45,11 +53,6 @@ export function buildStatement({ customer, earlierTotal, entries }: StatementInp
     rows.push({ entry, soldAmount, paidAmount: sumMoney([soldAmount, -debtChange]), debt });
   }
 
-  return {
-    openingDebt,
-    rows,
-    soldAmount: sumMoney(rows.map(({ soldAmount }) => soldAmount)),
-    paidAmount: sumMoney(rows.map(({ paidAmount }) => paidAmount)),
-    closingDebt: debt,
-  };
+  const soldAmount = sumMoney(rows.map((row) => row.soldAmount));
+  return { ...calculateStatementTotals({ openingDebt, soldAmount, closingDebt: debt }), rows };
 }

@@ -2,15 +2,21 @@ import {
   buildDeliveryNote,
   buildPayslip,
   buildStatement,
+  calculateBalance,
+  calculateStatementTotals,
+  fromHundredths,
   getMonthRange,
   hasPayTerms,
+  type Customer,
   type DateRange,
   type DeliveryNote,
   type Payslip,
   type Statement,
+  type StatementTotals,
   type Worker,
 } from '@toshdaftar/domain';
 
+import type { WithSyncState } from '../records';
 import type { SqlDatabase } from '../sqlDatabase';
 import { findEntry } from './entries';
 import type { ListedEntry } from './entryPages';
@@ -24,11 +30,16 @@ export interface DocumentData {
   hasPendingChanges: boolean;
 }
 
+export interface StatementSummary extends StatementTotals, DateRange, DocumentData {
+  customerName: string;
+  entryCount: number;
+  /** The date of the customer's first entry, which may lie outside the range. */
+  firstEntryDate: string | null;
+}
+
 export interface StatementData extends Statement, DateRange, DocumentData {
   customerName: string;
   recordNames: RecordNames;
-  /** The date of the customer's first entry, which may lie outside the range. */
-  firstEntryDate: string | null;
 }
 
 export interface PayslipData extends Payslip, DocumentData {
@@ -42,12 +53,66 @@ export interface PayslipData extends Payslip, DocumentData {
 
 export type DeliveryNoteData = DeliveryNote & DocumentData;
 
+interface CustomerEntrySums {
+  entryCount: number;
+  debtChangeTotal: number;
+  soldTotal: number;
+}
+
 async function findFirstEntryDate(database: SqlDatabase, customerId: string): Promise<string | null> {
   const [row] = await database.getAllAsync<{ date: string | null }>(
     `SELECT MIN(date) AS date FROM postings WHERE ledger = 'customer' AND subject_id = ?`,
     [customerId],
   );
   return row?.date ?? null;
+}
+
+/** The totals are ledger integers. A paid sale posts 0 to its customer, so sales are summed from `income`. */
+async function sumCustomerEntries(
+  database: SqlDatabase,
+  customerId: string,
+  { fromDate, toDate }: DateRange,
+): Promise<CustomerEntrySums> {
+  const [sums] = await database.getAllAsync<CustomerEntrySums>(
+    `SELECT COUNT(*) AS entryCount, IFNULL(SUM(value), 0) AS debtChangeTotal,
+       IFNULL(SUM((SELECT value FROM postings WHERE entry_key = debt.entry_key AND ledger = 'income')), 0)
+         AS soldTotal
+     FROM postings AS debt WHERE ledger = 'customer' AND subject_id = ? AND date BETWEEN ? AND ?`,
+    [customerId, fromDate, toDate],
+  );
+  return sums ?? { entryCount: 0, debtChangeTotal: 0, soldTotal: 0 };
+}
+
+async function hasPendingDebtChanges(
+  database: SqlDatabase,
+  { id, syncStatus }: WithSyncState<Customer>,
+  toDate: string,
+): Promise<boolean> {
+  return syncStatus === 'pending' || hasPendingPostings(database, id, toDate);
+}
+
+/** Returns the totals of `findStatement` without reading its entries, of which there can be thousands. */
+export async function findStatementSummary(
+  database: SqlDatabase,
+  customerId: string,
+  range: DateRange,
+): Promise<StatementSummary | null> {
+  const [customer] = await listMasterRecords(database, 'customer', customerId);
+  if (!customer?.isCounted) return null;
+  const earlierTotal = await getLedgerTotalBefore(database, 'customer', customerId, range.fromDate);
+  const { entryCount, debtChangeTotal, soldTotal } = await sumCustomerEntries(database, customerId, range);
+  return {
+    ...calculateStatementTotals({
+      openingDebt: calculateBalance(customer.openingDebt, earlierTotal),
+      soldAmount: fromHundredths(soldTotal),
+      closingDebt: calculateBalance(customer.openingDebt, earlierTotal + debtChangeTotal),
+    }),
+    ...range,
+    entryCount,
+    customerName: customer.name,
+    firstEntryDate: await findFirstEntryDate(database, customerId),
+    hasPendingChanges: await hasPendingDebtChanges(database, customer, range.toDate),
+  };
 }
 
 /** Needs a replica with every entry. Returns `null` for a customer that is unknown or was rejected. */
@@ -68,9 +133,7 @@ export async function findStatement(
     ...range,
     customerName: customer.name,
     recordNames: await getRecordNames(database),
-    firstEntryDate: await findFirstEntryDate(database, customerId),
-    hasPendingChanges:
-      customer.syncStatus === 'pending' || (await hasPendingPostings(database, customerId, range.toDate)),
+    hasPendingChanges: await hasPendingDebtChanges(database, customer, range.toDate),
   };
 }
 

@@ -5,23 +5,38 @@ import {
   findDeliveryNote,
   findPayslip,
   findStatement,
+  findStatementSummary,
   type DeliveryNoteData,
   type DocumentData,
   type PayslipData,
   type StatementData,
+  type StatementSummary,
 } from '../../database/queries/documents';
-import { useReplicaQuery, type ReplicaQueryOptions } from './useReplicaQuery';
+import { useReadReplica, useReplicaQuery, type ReplicaQueryOptions } from './useReplicaQuery';
 import { useSession } from './useSession';
 
-export type { DeliveryNoteData, DocumentData, PayslipData, StatementData };
+export type { DeliveryNoteData, DocumentData, PayslipData, StatementData, StatementSummary };
 
 /** Only for members who receive every entry. The previous range's data stays until the new one is read. */
-export function useStatement(customerId: string, range: DateRange): UseQueryResult<StatementData | null> {
+export function useStatementSummary(
+  customerId: string,
+  range: DateRange,
+): UseQueryResult<StatementSummary | null> {
   return useReplicaQuery(
-    ['statement', customerId, range],
-    (database) => findStatement(database, customerId, range),
+    ['statementSummary', customerId, range],
+    (database) => findStatementSummary(database, customerId, range),
     { keepsPreviousData: true },
   );
+}
+
+/** Returns the function that reads the statement with all of its rows. */
+export function useLoadStatement(customerId: string, range: DateRange): () => Promise<StatementData> {
+  const readReplica = useReadReplica();
+  return async () => {
+    const statement = await readReplica((database) => findStatement(database, customerId, range));
+    if (!statement) throw new Error(`customer ${customerId} is not in the replica or was rejected`);
+    return statement;
+  };
 }
 
 /** Returns one worker's month with the entries behind it. `data` is `null` without `workerId` or pay terms. */

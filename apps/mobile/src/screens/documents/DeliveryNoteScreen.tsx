@@ -25,7 +25,8 @@ export function DeliveryNoteScreen({ route }: ScreenProps<'DeliveryNote'>): Reac
         <DocumentScreen
           title={title}
           subtitle={describeDeliveryNote(note, context)}
-          data={note}
+          hasPendingChanges={note.hasPendingChanges}
+          loadData={() => note}
           buildContent={buildDeliveryNoteContent}
         >
           <SummaryCard

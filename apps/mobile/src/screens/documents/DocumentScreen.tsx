@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@toshdaftar/domain';
+import type { Language } from '@toshdaftar/domain';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,20 +18,20 @@ import { useSession } from '../../hooks/data/useSession';
 import { useToday } from '../../hooks/data/useToday';
 import { useDevice } from '../../hooks/useDevice';
 import { useLanguage } from '../../hooks/useLanguage';
-import { LANGUAGE_NAMES } from '../../i18n/createI18n';
+import { LANGUAGE_OPTIONS } from '../../i18n/createI18n';
 import { createFormatters } from '../../i18n/formatters';
 
-interface DocumentScreenProps<Data> extends ScreenHeaderProps, PropsWithChildren {
-  data: Data;
+interface DocumentScreenProps<Data> extends ScreenHeaderProps, PropsWithChildren, DocumentData {
+  /** Called on Share. */
+  loadData: () => Data | Promise<Data>;
   buildContent: (data: Data, context: TextContext) => DocumentContent;
-  /** Blocks sharing while `data` still belongs to the range or month that was chosen before. */
+  /** Blocks sharing while the shown figures still belong to the range or month that was chosen before. */
   isOutdated?: boolean;
 }
 
 /** The frame of a document's screen: its key figures as `children`, then the language and Share. */
 export function DocumentScreen<Data extends DocumentData>(props: DocumentScreenProps<Data>): ReactElement {
-  const { data, buildContent, isOutdated, children, ...headerProps } = props;
-  const { hasPendingChanges } = data;
+  const { loadData, buildContent, hasPendingChanges, isOutdated, children, ...headerProps } = props;
   const { t, i18n } = useTranslation();
   const { name: businessName, currency, timeZone } = useSession().business;
   const today = useToday();
@@ -39,11 +39,12 @@ export function DocumentScreen<Data extends DocumentData>(props: DocumentScreenP
   const { runAction, isRunning } = useAction();
   const [language, setLanguage] = useState<Language>(useLanguage());
 
-  const shareDocument = (): Promise<void> => {
+  const shareDocument = async (): Promise<void> => {
+    const data = await loadData();
     const settings = { t: i18n.getFixedT(language), language, today, currency, timeZone };
     const context = { ...createFormatters(settings), t: settings.t };
-    const metadata = { businessName, issueDate: today, hasPendingChanges };
-    return device.sharePdf(renderDocument(buildContent(data, context), metadata, context));
+    const metadata = { businessName, issueDate: today, hasPendingChanges: data.hasPendingChanges };
+    await device.sharePdf(renderDocument(buildContent(data, context), metadata, context));
   };
 
   return (
@@ -58,7 +59,7 @@ export function DocumentScreen<Data extends DocumentData>(props: DocumentScreenP
         <Field name="language" label={t('documents.language')}>
           <SegmentedControl
             label={t('documents.language')}
-            options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+            options={LANGUAGE_OPTIONS}
             value={language}
             onChange={setLanguage}
           />

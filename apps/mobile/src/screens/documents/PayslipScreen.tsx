@@ -29,7 +29,8 @@ export function PayslipScreen({ route }: ScreenProps<'Payslip'>): ReactElement {
         <DocumentScreen
           title={title}
           subtitle={payslip.worker.name}
-          data={payslip}
+          hasPendingChanges={payslip.hasPendingChanges}
+          loadData={() => payslip}
           buildContent={buildPayslipContent}
           isOutdated={query.isPlaceholderData}
         >

@@ -8,7 +8,7 @@ import { DateRangePicker } from '../../components/pickers/DateRangePicker';
 import { QueryScreen } from '../../components/states/QueryScreen';
 import { buildStatementContent, getClosingDebtLabel } from '../../documents/statementContent';
 import { useTextContext } from '../../documents/useTextContext';
-import { useStatement, type StatementData } from '../../hooks/data/useDocuments';
+import { useLoadStatement, useStatementSummary, type StatementSummary } from '../../hooks/data/useDocuments';
 import { useSession } from '../../hooks/data/useSession';
 import { useToday } from '../../hooks/data/useToday';
 import type { ScreenProps } from '../../navigation/types';
@@ -33,7 +33,7 @@ function selectPreset(preset: RangePreset, today: string, firstEntryDate: string
   return { preset, range: ranges[preset] };
 }
 
-function StatementSummary({ statement }: { statement: StatementData }): ReactElement {
+function StatementCard({ statement }: { statement: StatementSummary }): ReactElement {
   const context = useTextContext();
   const { t, formatAmount, currencyLabel } = context;
   return (
@@ -57,7 +57,8 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactEleme
   const today = useToday();
   const [selection, setSelection] = useState<RangeSelection>();
   const { range, preset } = selection ?? selectPreset('thisMonth', today, null);
-  const query = useStatement(route.params.customerId, range);
+  const query = useStatementSummary(route.params.customerId, range);
+  const loadStatement = useLoadStatement(route.params.customerId, range);
   const title = t('documents.statement.title');
 
   return (
@@ -66,14 +67,15 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactEleme
         <DocumentScreen
           title={title}
           subtitle={statement.customerName}
-          data={statement}
+          hasPendingChanges={statement.hasPendingChanges}
+          loadData={loadStatement}
           buildContent={buildStatementContent}
           isOutdated={query.isPlaceholderData}
         >
-          <StatementSummary statement={statement} />
+          <StatementCard statement={statement} />
           <SectionHeader
             title={t('terms.entities.period')}
-            caption={formatCount(statement.rows.length, 'entries')}
+            caption={formatCount(statement.entryCount, 'entries')}
           />
           <ChipGroup>
             {RANGE_PRESETS.map((option) => (
