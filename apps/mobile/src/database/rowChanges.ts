@@ -1,3 +1,5 @@
+import { DIVISIONS } from '@toshdaftar/domain';
+
 import { deletePostings, getStoredPostings, insertPostings } from './postings';
 import { deleteRecordRows, upsertRecordRows, type RecordRow, type RowChange } from './recordRows';
 import type { SqlDatabase } from './sqlDatabase';
@@ -28,7 +30,10 @@ export async function recalculateWages(
   options: WageOptions,
 ): Promise<void> {
   await recalculateMonthlyWages(database, workerMonths, options);
-  const keys = workerMonths.map(({ subjectId }) => ({ ledger: 'wage_earned' as const, subjectId }));
+  const workerIds = new Set(workerMonths.map(({ subjectId }) => subjectId));
+  const keys = [...workerIds].flatMap((subjectId) =>
+    DIVISIONS.map((division) => ({ ledger: 'wage_earned' as const, subjectId, division })),
+  );
   await recalculateTotals(database, keys);
 }
 

@@ -59,7 +59,7 @@ export const SCHEMA_SQL = `
     month TEXT NOT NULL,
     division TEXT NOT NULL,
     total INTEGER NOT NULL,
-    PRIMARY KEY (subject_id, ledger, month, division)
+    PRIMARY KEY (subject_id, ledger, division, month)
   ) WITHOUT ROWID;
   CREATE INDEX monthly_totals_by_ledger ON monthly_totals (ledger, month, total);
 

@@ -4,10 +4,10 @@ import type { StoredPosting } from './postings';
 import { selectJsonRows } from './sql';
 import type { SqlDatabase } from './sqlDatabase';
 
-type SubjectKey = Pick<StoredPosting, 'ledger' | 'subjectId'>;
+type TotalKey = Pick<StoredPosting, 'ledger' | 'subjectId' | 'division'>;
 type MonthKey = Pick<StoredPosting, 'ledger' | 'subjectId' | 'month' | 'division'>;
 
-const SUBJECT_KEYS = selectJsonRows(['subject_id', 'ledger']);
+const TOTAL_KEYS = selectJsonRows(['subject_id', 'ledger', 'division']);
 const MONTH_KEYS = selectJsonRows(['subject_id', 'ledger', 'month', 'division']);
 
 function stringifyDistinctRows(rows: readonly string[][]): string {
@@ -39,16 +39,22 @@ export async function recalculateMonthlyTotals(
   );
 }
 
-export async function recalculateTotals(database: SqlDatabase, keys: readonly SubjectKey[]): Promise<void> {
+export async function recalculateTotals(database: SqlDatabase, keys: readonly TotalKey[]): Promise<void> {
   if (keys.length === 0) return;
-  const keyRows = stringifyDistinctRows(keys.map(({ subjectId, ledger }) => [subjectId, ledger]));
-  await database.runAsync(`DELETE FROM totals WHERE (subject_id, ledger) IN (${SUBJECT_KEYS})`, [keyRows]);
+  const keyRows = stringifyDistinctRows(
+    keys.map(({ subjectId, ledger, division }) => [subjectId, ledger, division]),
+  );
+  await database.runAsync(`DELETE FROM totals WHERE (subject_id, ledger, division) IN (${TOTAL_KEYS})`, [
+    keyRows,
+  ]);
   await database.runAsync(
-    `WITH subject_keys AS MATERIALIZED (${SUBJECT_KEYS})
+    `WITH sums AS MATERIALIZED (
+       SELECT *, (SELECT SUM(total) FROM monthly_totals
+                  WHERE subject_id = total_key.subject_id AND ledger = total_key.ledger
+                    AND division = total_key.division) AS total
+       FROM (${TOTAL_KEYS}) AS total_key)
      INSERT INTO totals (subject_id, ledger, division, total)
-     SELECT subject_id, ledger, division, SUM(total)
-     FROM subject_keys CROSS JOIN monthly_totals USING (subject_id, ledger)
-     GROUP BY subject_id, ledger, division`,
+     SELECT * FROM sums WHERE total IS NOT NULL`,
     [keyRows],
   );
 }

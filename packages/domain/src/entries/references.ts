@@ -24,10 +24,12 @@ function isNonEmptyText(value: unknown): value is string {
 
 /** Returns the master records that an entry, or a change to one, refers to. Ids are in lower case. */
 export function getEntryReferences(fields: Partial<EntryFields>): EntryReference[] {
-  return REFERENCE_FIELDS.flatMap(([field, entity]) =>
-    [fields[field]]
-      .flat()
-      .filter(isNonEmptyText)
-      .map((id) => ({ entity, id: id.toLowerCase(), field })),
-  );
+  const references: EntryReference[] = [];
+  for (const [field, entity] of REFERENCE_FIELDS) {
+    const value = fields[field];
+    for (const id of Array.isArray(value) ? value : [value]) {
+      if (isNonEmptyText(id)) references.push({ entity, id: id.toLowerCase(), field });
+    }
+  }
+  return references;
 }

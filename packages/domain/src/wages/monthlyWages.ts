@@ -48,8 +48,8 @@ function getSortKey(entry: WorkEntry): string {
 
 function getWorkEntries(worker: PaidWorker, entries: readonly WorkEntry[], month: string): WorkEntry[] {
   return entries
+    .filter((entry) => entry.workerIds.includes(worker.id) && getMonth(entry.date) === month)
     .filter((entry) => !entry.deleted && ENTRY_KIND_RULES[entry.kind].isWork)
-    .filter((entry) => getMonth(entry.date) === month && entry.workerIds.includes(worker.id))
     .map((entry) => ({ entry, sortKey: getSortKey(entry) }))
     .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
     .map(({ entry }) => entry);

@@ -59,7 +59,7 @@ export async function listCustomers(database: SqlDatabase, id?: string): Promise
   const totals = await getLedgerTotals(database, 'customer', id);
   return (await listMasterRecords(database, 'customer', id)).map((customer) => {
     const openingDebt = getCountedOpening(customer, customer.openingDebt);
-    return { ...customer, debt: calculateBalance(openingDebt, totals.get(customer.id) ?? 0) };
+    return Object.assign(customer, { debt: calculateBalance(openingDebt, totals.get(customer.id) ?? 0) });
   });
 }
 
