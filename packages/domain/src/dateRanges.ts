@@ -1,4 +1,12 @@
-import { addDays, countDaysBetween, type DateRange } from './dates';
+import { addDays, addMonths, countDaysBetween, getMonth, getMonthRange, type DateRange } from './dates';
+
+export function getMonthToDateRange(today: string): DateRange {
+  return { ...getMonthRange(getMonth(today)), toDate: today };
+}
+
+export function getPreviousMonthRange(today: string): DateRange {
+  return getMonthRange(addMonths(getMonth(today), -1));
+}
 
 /** Sets one end of `range`, and moves the other end only as far as a valid range of `maxDayCount` requires. */
 export function moveRangeEnd(

@@ -1,4 +1,9 @@
-import { addMonths, canExportFinances, getMonth, getMonthRange, type DateRange } from '@toshdaftar/domain';
+import {
+  canExportFinances,
+  getMonthToDateRange,
+  getPreviousMonthRange,
+  type DateRange,
+} from '@toshdaftar/domain';
 import { useState, type ReactElement } from 'react';
 
 import { Chip, ChipGroup } from '../../components/basics/Chip';
@@ -25,8 +30,8 @@ interface RangeSelection {
 
 function selectPreset(preset: RangePreset, today: string, firstEntryDate: string | null): RangeSelection {
   const ranges: Record<RangePreset, DateRange> = {
-    thisMonth: { fromDate: `${getMonth(today)}-01`, toDate: today },
-    lastMonth: getMonthRange(addMonths(getMonth(today), -1)),
+    thisMonth: getMonthToDateRange(today),
+    lastMonth: getPreviousMonthRange(today),
     thisYear: { fromDate: `${today.slice(0, 4)}-01-01`, toDate: today },
     allTime: { fromDate: firstEntryDate ?? today, toDate: today },
   };

@@ -1,4 +1,4 @@
-import { getMonth } from '@toshdaftar/domain';
+import { getMonth, getMonthToDateRange } from '@toshdaftar/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,7 +27,6 @@ import { ChipChoice } from './ChipChoice';
 import { DatasetFilters } from './DatasetFilters';
 import { ExportFooter } from './ExportFooter';
 import { FilePreview } from './FilePreview';
-import { getMonthToDateRange } from './PeriodFilter';
 
 interface ExportFormProps {
   datasets: readonly Dataset[];

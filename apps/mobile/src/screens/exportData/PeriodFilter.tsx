@@ -1,14 +1,10 @@
-import { addMonths, getMonth, getMonthRange, type DateRange } from '@toshdaftar/domain';
+import { getMonthToDateRange, getPreviousMonthRange, type DateRange } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateRangePicker } from '../../components/pickers/DateRangePicker';
 import { useToday } from '../../hooks/data/useToday';
 import { ChipChoice } from './ChipChoice';
-
-export function getMonthToDateRange(today: string): DateRange {
-  return { ...getMonthRange(getMonth(today)), toDate: today };
-}
 
 interface PeriodFilterProps {
   /** `null` means all time. */
@@ -21,7 +17,7 @@ export function PeriodFilter({ range, onChange }: PeriodFilterProps): ReactEleme
   const today = useToday();
   const presets = [
     { label: t('exportData.period.thisMonth'), value: getMonthToDateRange(today) },
-    { label: t('exportData.period.lastMonth'), value: getMonthRange(addMonths(getMonth(today), -1)) },
+    { label: t('exportData.period.lastMonth'), value: getPreviousMonthRange(today) },
     { label: t('exportData.period.allTime'), value: null },
   ];
   const selectedPreset = presets.find(
