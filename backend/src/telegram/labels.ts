@@ -43,7 +43,7 @@ export const LABELS: Record<Language, Labels> = {
     salesByProduct: 'Mahsulotlar boʻyicha sotuv',
     otherProducts: 'Boshqa mahsulotlar',
     otherIncome: 'Boshqa daromad',
-    expensesByCategory: 'Turlar boʻyicha xarajatlar',
+    expensesByCategory: 'Toifalar boʻyicha xarajatlar',
     none: 'Bu oyda yoʻq',
     divisions: { quarry: 'Karyer', crusher: 'Maydalagich', enterprise: 'Korxona' },
     categories: {
