@@ -37,7 +37,25 @@ const layerConfigs = Object.entries(FORBIDDEN_IMPORTS_BY_DIRECTORY).map(
   }),
 );
 
-const HERMES_MESSAGE = 'Hermes does not implement this.';
+// Node and Chromium have these, so no test would notice a use.
+const MISSING_PHONE_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { property: 'isSubsetOf' },
+  { property: 'isSupersetOf' },
+  { property: 'isDisjointFrom' },
+  { property: 'union' },
+  { property: 'intersection' },
+  { property: 'symmetricDifference' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Promise', property: 'try' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'crypto', allowProperties: ['getRandomValues'] },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'] },
+];
+const HERMES_MESSAGE = 'Do not rely on this in Hermes.';
 
 export default defineConfig(
   globalIgnores(['backend/', '**/dist/', '**/.expo/', '**/test-results/', `${APP_SOURCE}/api/schema.d.ts`]),
@@ -71,11 +89,18 @@ export default defineConfig(
       '@typescript-eslint/no-unsafe-return': 'error',
       'no-restricted-properties': [
         'error',
-        { property: 'toSorted', message: HERMES_MESSAGE },
-        { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
-        { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
-        { object: 'Intl', property: 'RelativeTimeFormat', message: HERMES_MESSAGE },
-        { object: 'Intl', property: 'ListFormat', message: HERMES_MESSAGE },
+        ...MISSING_PHONE_PROPERTIES.map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
+        { selector: 'Property[key.name=/^(date|time)Style$/]', message: HERMES_MESSAGE },
+        {
+          // An iterator helper, such as `map.values().filter(…)`.
+          selector:
+            'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+          message: HERMES_MESSAGE,
+        },
       ],
     },
   },
