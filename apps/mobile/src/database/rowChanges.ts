@@ -1,5 +1,3 @@
-import { DIVISIONS } from '@toshdaftar/domain';
-
 import { deletePostings, getStoredPostings, insertPostings } from './postings';
 import { deleteRecordRows, upsertRecordRows, type RecordRow, type RowChange } from './recordRows';
 import type { SqlDatabase } from './sqlDatabase';
@@ -30,10 +28,7 @@ export async function recalculateWages(
   options: WageOptions,
 ): Promise<void> {
   await recalculateMonthlyWages(database, workerMonths, options);
-  const workerIds = new Set(workerMonths.map(({ subjectId }) => subjectId));
-  const keys = [...workerIds].flatMap((subjectId) =>
-    DIVISIONS.map((division) => ({ ledger: 'wage_earned' as const, subjectId, division })),
-  );
+  const keys = workerMonths.map(({ subjectId }) => ({ ledger: 'wage_earned' as const, subjectId }));
   await recalculateTotals(database, keys);
 }
 

@@ -1,5 +1,5 @@
 /** Raise this when the tables, the stored JSON or the posting rules change. The replica is then rebuilt. */
-export const SCHEMA_VERSION = 3;
+export const SCHEMA_VERSION = 4;
 
 // `record` is the JSON that screens show: the server's record with the queued changes applied.
 // `sync_state` and `server_record` are NULL unless the record has a queued change.
@@ -59,16 +59,15 @@ export const SCHEMA_SQL = `
     month TEXT NOT NULL,
     division TEXT NOT NULL,
     total INTEGER NOT NULL,
-    PRIMARY KEY (subject_id, ledger, division, month)
+    PRIMARY KEY (subject_id, ledger, month, division)
   ) WITHOUT ROWID;
   CREATE INDEX monthly_totals_by_ledger ON monthly_totals (ledger, month, total);
 
   CREATE TABLE totals (
     ledger TEXT NOT NULL,
     subject_id TEXT NOT NULL,
-    division TEXT NOT NULL,
     total INTEGER NOT NULL,
-    PRIMARY KEY (ledger, subject_id, division)
+    PRIMARY KEY (ledger, subject_id)
   ) WITHOUT ROWID;
 
   -- The sums of the entries that this member does not receive.

@@ -4,10 +4,10 @@ import type { StoredPosting } from './postings';
 import { selectJsonRows } from './sql';
 import type { SqlDatabase } from './sqlDatabase';
 
-type TotalKey = Pick<StoredPosting, 'ledger' | 'subjectId' | 'division'>;
+type SubjectKey = Pick<StoredPosting, 'ledger' | 'subjectId'>;
 type MonthKey = Pick<StoredPosting, 'ledger' | 'subjectId' | 'month' | 'division'>;
 
-const TOTAL_KEYS = selectJsonRows(['subject_id', 'ledger', 'division']);
+const SUBJECT_KEYS = selectJsonRows(['subject_id', 'ledger']);
 const MONTH_KEYS = selectJsonRows(['subject_id', 'ledger', 'month', 'division']);
 
 function stringifyDistinctRows(rows: readonly string[][]): string {
@@ -39,21 +39,16 @@ export async function recalculateMonthlyTotals(
   );
 }
 
-export async function recalculateTotals(database: SqlDatabase, keys: readonly TotalKey[]): Promise<void> {
+export async function recalculateTotals(database: SqlDatabase, keys: readonly SubjectKey[]): Promise<void> {
   if (keys.length === 0) return;
-  const keyRows = stringifyDistinctRows(
-    keys.map(({ subjectId, ledger, division }) => [subjectId, ledger, division]),
-  );
-  await database.runAsync(`DELETE FROM totals WHERE (subject_id, ledger, division) IN (${TOTAL_KEYS})`, [
-    keyRows,
-  ]);
+  const keyRows = stringifyDistinctRows(keys.map(({ subjectId, ledger }) => [subjectId, ledger]));
+  await database.runAsync(`DELETE FROM totals WHERE (subject_id, ledger) IN (${SUBJECT_KEYS})`, [keyRows]);
   await database.runAsync(
     `WITH sums AS MATERIALIZED (
        SELECT *, (SELECT SUM(total) FROM monthly_totals
-                  WHERE subject_id = total_key.subject_id AND ledger = total_key.ledger
-                    AND division = total_key.division) AS total
-       FROM (${TOTAL_KEYS}) AS total_key)
-     INSERT INTO totals (subject_id, ledger, division, total)
+                  WHERE subject_id = subject_key.subject_id AND ledger = subject_key.ledger) AS total
+       FROM (${SUBJECT_KEYS}) AS subject_key)
+     INSERT INTO totals (subject_id, ledger, total)
      SELECT * FROM sums WHERE total IS NOT NULL`,
     [keyRows],
   );

@@ -40,7 +40,7 @@ async function expectStoredTotalsToMatch(database) {
   const expectedRows = await recalculateFromEntries(database);
   for (const [table, fieldNames] of [
     ['monthly_totals', ['ledger', 'subjectId', 'division', 'month']],
-    ['totals', ['ledger', 'subjectId', 'division']],
+    ['totals', ['ledger', 'subjectId']],
   ]) {
     const storedRows = await database.getAllAsync(`SELECT *, subject_id AS subjectId FROM ${table}`, []);
     expect(sumRowsBy(storedRows, fieldNames)).toEqual(sumRowsBy(expectedRows, fieldNames));
