@@ -74,6 +74,17 @@ describe('a new loan', () => {
     await waitForEntriesOfKind(phone, 'loan_in', [{ amount: 10_000_000 }, { amount: 6_000_000 }]);
   });
 
+  it('shows its amount while it is rejected', async () => {
+    const phone = await fillNewLoan();
+    phone.api.failOnce(/^POST \/loans/, respondWithError('validation_failed', 'principal'));
+    await tap('Save');
+    await screen.findByText('rejected');
+
+    await tap('Vodiy');
+
+    expect(await screen.findByText('5 000 000 UZS')).toBeOnTheScreen();
+  });
+
   it('can be received later, in part', async () => {
     await fillNewLoan();
     await tap('Save');

@@ -8,7 +8,9 @@ import { EntryList } from '../../components/entries/EntryList';
 import { EntryRow } from '../../components/entries/EntryRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
+import { DetailRow } from '../../components/lists/DetailRow';
 import { joinDetails } from '../../components/lists/joinDetails';
+import { RowGroup } from '../../components/lists/RowGroup';
 import type { MenuItem } from '../../components/overlays/MenuSheet';
 import { ENTRY_KIND_ICONS } from '../../components/records/appearance';
 import { RecordMenu } from '../../components/records/RecordMenu';
@@ -35,7 +37,7 @@ function LoanEntryRow({ entry }: { entry: ListedEntry }): ReactElement {
   return (
     <EntryRow
       entry={entry}
-      title={entry.kind === 'loan_in' ? t('terms.kinds.loan_in') : partName}
+      title={entry.kind === 'loan_in' ? t('loans.receiptTitle') : partName}
       subtitle={joinDetails([entry.accountId && names[entry.accountId], entry.note])}
       caption={formatShortDate(entry.date)}
     />
@@ -46,7 +48,7 @@ function LoanDetail({ loan }: { loan: LoanWithSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member } = useSession();
-  const { formatNumber, formatDate } = useFormatters();
+  const { formatMoney, formatNumber, formatDate } = useFormatters();
   const entriesQuery = useLedgerEntries({ ledger: 'loan', subjectId: loan.id });
   const isCounted = loan.isCounted && !loan.deleted;
   const canAddEntry = isCounted && hasGrant(member, 'enterprise', 'create');
@@ -72,7 +74,13 @@ function LoanDetail({ loan }: { loan: LoanWithSummary }): ReactElement {
         header={
           <>
             <RecordNotices record={loan} />
-            {isCounted && <LoanFigures loan={loan} />}
+            {isCounted ? (
+              <LoanFigures loan={loan} />
+            ) : (
+              <RowGroup>
+                <DetailRow label={t('loans.principal')} value={formatMoney(loan.principal)} />
+              </RowGroup>
+            )}
           </>
         }
         emptyState={
@@ -86,6 +94,7 @@ function LoanDetail({ loan }: { loan: LoanWithSummary }): ReactElement {
       {canAddEntry && (
         <ScreenFooter>
           <Button
+            variant={loan.outstandingPrincipal > 0 ? 'primary' : 'secondary'}
             label={t('loans.recordPayment')}
             onPress={() => navigation.navigate('LoanPaymentForm', { loanId: loan.id })}
           />

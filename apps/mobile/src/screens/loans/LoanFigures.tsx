@@ -31,9 +31,11 @@ function InterestFigures({ loan }: { loan: LoanWithSummary }): ReactElement {
           caption={t('loans.interestPaidCaption')}
         />
       </Columns>
-      <AppText variant="secondary">
-        {t('loans.estimateNote', { amount: formatMoney(loan.accruedInterest) })}
-      </AppText>
+      {loan.accruedInterest > 0 && (
+        <AppText variant="secondary">
+          {t('loans.estimateNote', { amount: formatMoney(loan.accruedInterest) })}
+        </AppText>
+      )}
     </>
   );
 }
@@ -55,6 +57,7 @@ export function LoanFigures({ loan }: { loan: LoanWithSummary }): ReactElement {
       >
         <ProgressBar label={t('loans.repaid')} ratio={loan.repaidRatio} />
       </SummaryCard>
+      {loan.outstandingPrincipal === 0 && <Notice tone="positive" message={t('loans.repaidNotice')} />}
       {receivedAmount > 0 && receivedAmount !== principal && (
         <Notice
           tone={receivedAmount > principal ? 'warning' : 'info'}
