@@ -52,6 +52,7 @@ export function AttendanceCalendar({ worker, month, onMonthChange }: WorkerMonth
   const canUnmark = UNMARK_GRANTS.some((grant) => getGrantedDivisions(member, grant).length > 0);
   const canCorrect = !worker.deleted && (division !== undefined || canUnmark);
   const { fromDate } = getMonthRange(month);
+  const isClosed = division !== undefined && isDateClosed(closedPeriodIds, division, fromDate);
 
   return (
     <>
@@ -64,11 +65,11 @@ export function AttendanceCalendar({ worker, month, onMonthChange }: WorkerMonth
           onDayPress={canCorrect && query.isSuccess ? toggleDay : undefined}
         />
         <AppText variant="secondary">
-          {canCorrect && `${t('attendance.calendarHint')} `}
+          {canCorrect && !isClosed && `${t('attendance.calendarHint')} `}
           {t('attendance.lockHint')}
         </AppText>
       </Card>
-      {division && isDateClosed(closedPeriodIds, division, fromDate) && (
+      {isClosed && (
         <ClosedPeriodNotice division={division} date={fromDate} message={t('attendance.closedMessage')} />
       )}
       <QueryContent query={query} skeleton={<SkeletonRows rowCount={1} />}>

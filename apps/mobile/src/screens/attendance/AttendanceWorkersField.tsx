@@ -3,19 +3,19 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipGroup } from '../../components/basics/Chip';
-import { Field } from '../../components/forms/Field';
 import { setFormValue } from '../../components/forms/useAppForm';
 import { Stack } from '../../components/layout/Stack';
 import type { WorkFormProps } from '../../components/work/workForm';
 import { useWorkerSelection } from '../../components/workerPicker/useWorkerSelection';
 import { WorkerChecklist } from '../../components/workerPicker/WorkerChecklist';
+import { WorkerHeadingField } from '../../components/workerPicker/WorkerHeadingField';
 
 /** The worker checklist, with a chip that ticks the whole division. It previews no earnings: those are per day. */
 export function AttendanceWorkersField(props: WorkFormProps): ReactElement {
   const { t } = useTranslation();
   const division = useWatch({ control: props.form.control, name: 'division' });
   const selection = useWorkerSelection(props);
-  const { workers, selectedIds, error } = selection;
+  const { workers, selectedIds } = selection;
 
   const divisionWorkerIds = workers.filter(({ divisionId }) => divisionId === division).map(({ id }) => id);
   const isDivisionSelected = divisionWorkerIds.every((id) => selectedIds.includes(id));
@@ -31,7 +31,7 @@ export function AttendanceWorkersField(props: WorkFormProps): ReactElement {
 
   return (
     <Stack>
-      <Field name="workerIds" label={t('terms.fields.workers')} error={error}>
+      <WorkerHeadingField selection={selection}>
         {divisionWorkerIds.length > 1 && (
           <ChipGroup>
             <Chip
@@ -43,7 +43,7 @@ export function AttendanceWorkersField(props: WorkFormProps): ReactElement {
             />
           </ChipGroup>
         )}
-      </Field>
+      </WorkerHeadingField>
       <WorkerChecklist selection={selection} />
     </Stack>
   );

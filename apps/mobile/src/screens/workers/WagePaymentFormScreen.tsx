@@ -8,7 +8,6 @@ import {
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Chip, ChipGroup } from '../../components/basics/Chip';
 import { AccountField } from '../../components/entries/AccountField';
 import { AmountTotal } from '../../components/entries/AmountTotal';
 import {
@@ -18,6 +17,7 @@ import {
 } from '../../components/entries/EntryFormLoader';
 import { EntryFormScreen } from '../../components/entries/EntryFormScreen';
 import { parseEntryValues, type EntryForm, type ParsedEntry } from '../../components/entries/useEntryForm';
+import { AmountChip } from '../../components/forms/AmountChip';
 import { MoneyField } from '../../components/forms/NumberField';
 import { LookupField } from '../../components/forms/OptionFields';
 import { setFormValue, useAppForm } from '../../components/forms/useAppForm';
@@ -80,28 +80,19 @@ function WorkerField({ form: { control } }: FormProps): ReactElement {
 
 /** Offers what is owed as chips, and says when the typed amount goes beyond it. */
 function AmountSuggestions({ form, payslip }: FormProps & { payslip: Payslip }): ReactElement {
-  const { t, formatAmount, formatMoney, formatNumberInput } = useTextContext();
+  const { t, formatMoney } = useTextContext();
   const typedAmount = useTypedNumber({ control: form.control, name: 'amount' }, MONEY_DECIMAL_COUNT) ?? 0;
   const { unpaidAmount } = payslip;
   const arrearsAmount = calculateWageArrears(payslip);
   const advanceAmount = calculateAdvancePart(typedAmount, unpaidAmount);
 
-  const renderChip = (labelKey: 'workers.wholeUnpaid' | 'workers.arrears', amount: number): ReactElement => (
-    <Chip
-      hasAmount
-      role="button"
-      label={t(labelKey, { amount: formatAmount(amount) })}
-      onPress={() => setFormValue(form, 'amount', formatNumberInput(amount))}
-    />
-  );
+  const setAmount = (text: string): void => setFormValue(form, 'amount', text);
 
   return (
     <>
-      {unpaidAmount > 0 && (
-        <ChipGroup>
-          {renderChip('workers.wholeUnpaid', unpaidAmount)}
-          {arrearsAmount > 0 && arrearsAmount < unpaidAmount && renderChip('workers.arrears', arrearsAmount)}
-        </ChipGroup>
+      <AmountChip label={t('workers.wholeUnpaid')} amount={unpaidAmount} onSelect={setAmount} />
+      {arrearsAmount < unpaidAmount && (
+        <AmountChip label={t('workers.arrears')} amount={arrearsAmount} onSelect={setAmount} />
       )}
       {advanceAmount > 0 && (
         <Notice tone="info" message={t('workers.advancePart', { amount: formatMoney(advanceAmount) })} />
