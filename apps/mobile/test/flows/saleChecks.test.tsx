@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fill, openNewEntry, setOnline, startSignedIn, tap } from '../support/renderApp';
+import { fill, openNewEntry, returnToForeground, setOnline, startSignedIn, tap } from '../support/renderApp';
+import { selectOption } from '../support/selectOption';
 import {
   addNote,
   createStockedPhone,
@@ -38,8 +39,7 @@ describe('a price outside the limits', () => {
     await saveGravelSale({ price: '75000' });
     await screen.findByText(/^Above the price limit/);
 
-    await tap('Unit, Tonnes');
-    await tap('Cubic metres');
+    await selectOption('Unit', 'Cubic metres');
 
     expect(await screen.findByText('67 500 – 90 000')).toBeOnTheScreen();
   });
@@ -52,6 +52,15 @@ describe('a price outside the limits', () => {
     await tap('Approve');
 
     await waitForServerEntries(phone, 'sale', [{ price: 70_000, priceOverride: true }]);
+  });
+
+  it('is named in the question to the owner', async () => {
+    const { phone } = createStockedPhone();
+    await startSignedIn(phone);
+
+    await saveGravelSale({ price: '500000' });
+
+    expect(await screen.findByText(/^Gravel: 500 000 per t/)).toBeOnTheScreen();
   });
 
   it('can be corrected after the owner declines', async () => {
@@ -86,6 +95,31 @@ describe('editing a sale', () => {
     await tap('Save sale');
 
     await waitForServerEntries(phone, 'sale', [{ note: 'Gate 2', price: 70_000, priceOverride: true }]);
+  });
+
+  it('changes no field when nothing is touched', async () => {
+    const { phone, addSale, cash, gravel } = createStockedPhone();
+    const fields = { unit: 'm3', qty: 3.333, price: 75_000.5, accountId: cash.id, vehiclePlate: '01 A' };
+    const { version, updatedAt, ...expectedSale } = addSale(fields);
+    phone.api.updateRecord('product', gravel.id, { density: 1.4, maxPrice: 46_000 });
+    await openEditForm(phone);
+
+    await tap('Save sale');
+    await screen.findByText('Saved');
+    await returnToForeground(phone);
+
+    await waitForServerEntries(phone, 'sale', [expectedSale]);
+  });
+
+  it('takes a paid sale out of its account when it is put on credit', async () => {
+    const { phone, addSale, cash } = createStockedPhone();
+    addSale({ accountId: cash.id });
+    await openEditForm(phone);
+
+    await tap('On credit');
+    await tap('Save sale');
+
+    await waitForServerEntries(phone, 'sale', [{ accountId: null }]);
   });
 
   it('drops the override when the price returns within the limits', async () => {

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { fill, openNewEntry, startSignedIn, tap, waitForFigure } from '../support/renderApp';
+import { selectOption } from '../support/selectOption';
 import {
   createStockedPhone,
   fillGravelSale,
@@ -17,9 +18,8 @@ async function openSaleForm(arrangeServer = () => {}) {
   return fixture;
 }
 
-async function chooseUnit(label) {
-  await tap(/^Unit, /);
-  await tap(label);
+function chooseUnit(label) {
+  return selectOption('Unit', label);
 }
 
 describe('the sale form', () => {
@@ -86,6 +86,16 @@ describe('the sale form', () => {
 
     await waitForInputValue('Truck', '01 A 247 KB');
   });
+
+  it('saves a plate that is typed on a Cyrillic keyboard in Latin letters', async () => {
+    const { phone } = await openSaleForm();
+    await fillGravelSale();
+
+    await fill('Truck', '01 а 247 кв');
+    await tap('Save sale');
+
+    await waitForServerEntries(phone, 'sale', [{ vehiclePlate: '01 A 247 KB' }]);
+  });
 });
 
 describe('a part-paid sale', () => {
@@ -105,6 +115,22 @@ describe('a part-paid sale', () => {
     await waitForServerEntries(phone, 'payment_in', [
       { amount: 300_000, accountId: cash.id, customerId: customer.id, division: 'quarry' },
     ]);
+  });
+
+  it('is saved once after a double tap', async () => {
+    const { phone } = await openSaleForm();
+    await fillGravelSale();
+    await tap('Part paid');
+    await fill('Amount paid', '300000');
+    const saveButton = screen.getByRole('button', { name: 'Save sale' });
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    await waitForServerEntries(phone, 'payment_in', [{ amount: 300_000 }]);
+    await waitForServerEntries(phone, 'sale', [{ amount: 500_000 }]);
   });
 
   it('is refused when the paid part is more than the total', async () => {
@@ -157,6 +183,18 @@ describe("the customer's last price", () => {
     await tap('Sand');
 
     await waitForInputValue('Price', '');
+  });
+
+  it('is that of the last walk-in sale for a walk-in buyer', async () => {
+    await openSaleForm(({ addSale, cash }) => {
+      addSale({ date: '2026-02-01', customerId: null, accountId: cash.id, price: 58_000 });
+      addSale({ date: '2026-02-02', price: 47_000 });
+    });
+
+    await tap('Gravel');
+    await tap('Paid now');
+
+    await waitForInputValue('Price', '58 000');
   });
 
   it('does not replace a typed price', async () => {
@@ -219,6 +257,34 @@ describe('repeating a sale', () => {
     await tap('Save sale');
 
     expect(await screen.findByText('Choose at least one worker')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['customer', 'customer', 'A credit sale needs a customer'],
+    ['product', 'gravel', 'This is required'],
+  ])('does not copy a %s that has been deactivated', async (entity, fixtureKey, expectedError) => {
+    const fixture = createStockedPhone();
+    fixture.addSale();
+    fixture.phone.api.updateRecord(entity, fixture[fixtureKey].id, { active: false });
+    await startSignedIn(fixture.phone);
+
+    await tap('Nurafshon Beton');
+    await tap('Repeat this sale');
+    await tap('Save sale');
+
+    expect(await screen.findAllByText(expectedError)).not.toHaveLength(0);
+  });
+
+  it('does not give the copied truck to another customer', async () => {
+    const { phone, addSale } = createStockedPhone();
+    addSale({ date: '2026-04-01', vehiclePlate: '01 A 247 KB' });
+    phone.api.addRecord('customer', { name: 'Zafar' });
+    await openRepeatedSale(phone);
+
+    await tap(/^Customer, /);
+    await tap('Zafar');
+
+    await waitForInputValue('Truck', '');
   });
 
   it("from its detail keeps its own price, not a later sale's", async () => {

@@ -1,6 +1,7 @@
 import { object } from 'yup';
 
 import type { EntryFields } from '../model/entry';
+import { sumMoney } from '../numbers/money';
 import { positiveMoneySchema } from '../validation/numberSchemas';
 import { castFields, parseFields } from '../validation/parseFields';
 import { idSchema } from '../validation/textSchemas';
@@ -14,6 +15,11 @@ export interface SaleFields {
   sale: EntryFields;
   /** The `payment_in` that follows a part-paid sale, which is itself a credit sale. */
   partPayment: EntryFields | null;
+}
+
+/** Returns the debt that a part-paid sale leaves, or `null` unless `paidAmount` is below `saleAmount`. */
+export function calculateCreditPart(saleAmount: number, paidAmount: number): number | null {
+  return paidAmount < saleAmount ? sumMoney([saleAmount, -paidAmount]) : null;
 }
 
 const accountSchema = object({ accountId: idSchema.required() });

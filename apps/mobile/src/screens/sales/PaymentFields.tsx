@@ -1,4 +1,4 @@
-import { MONEY_DECIMAL_COUNT, PAYMENT_MODES, sumMoney } from '@toshdaftar/domain';
+import { calculateCreditPart, MONEY_DECIMAL_COUNT, PAYMENT_MODES } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,13 +17,15 @@ function PaidPartField({ form }: { form: WorkForm }): ReactElement {
   const { formatAmount } = useFormatters();
   const saleAmount = useSaleAmount(form) ?? 0;
   const paidAmount = useTypedNumber({ control, name: 'amount' }, MONEY_DECIMAL_COUNT) ?? 0;
-  const creditAmount = sumMoney([saleAmount, -paidAmount]);
+  const creditAmount = calculateCreditPart(saleAmount, paidAmount);
   return (
     <MoneyField
       control={control}
       name="amount"
       label={t('sales.paidPart')}
-      hint={creditAmount > 0 ? t('sales.remainingDebt', { amount: formatAmount(creditAmount) }) : undefined}
+      hint={
+        creditAmount === null ? undefined : t('sales.remainingDebt', { amount: formatAmount(creditAmount) })
+      }
       autoFocus
     />
   );

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerField } from '../../components/entries/CustomerField';
 import { EntryFormScreen } from '../../components/entries/EntryFormScreen';
-import { useAppForm } from '../../components/forms/useAppForm';
+import { FormLoader } from '../../components/forms/FormLoader';
+import { setFormValue, useAppForm } from '../../components/forms/useAppForm';
 import { ProductField } from '../../components/work/ProductField';
 import { listDistinctPlates, TruckFields } from '../../components/work/TruckFields';
 import {
@@ -15,8 +16,9 @@ import {
   setProductValues,
   type WorkForm,
 } from '../../components/work/workForm';
-import { WorkFormLoader, type WorkFormData } from '../../components/work/WorkFormLoader';
+import { WorkFormLoader } from '../../components/work/WorkFormLoader';
 import { WorkerChipsField } from '../../components/workerPicker/WorkerChipsField';
+import { useCustomers } from '../../hooks/data/useCustomers';
 import { useCustomerPlates } from '../../hooks/data/useCustomerSales';
 import { useProducts } from '../../hooks/data/useProducts';
 import { useToday } from '../../hooks/data/useToday';
@@ -25,11 +27,11 @@ import type { ScreenProps } from '../../navigation/types';
 import { PaymentFields } from './PaymentFields';
 import { QuantityAndPriceFields } from './QuantityAndPriceFields';
 import { SaleTotal } from './SaleTotal';
-import { getDefaultTrips, getInitialSaleValues } from './saleValues';
+import { getDefaultTrips, getInitialSaleValues, isWalkInSale, type SaleFormData } from './saleValues';
 import { useSaveSale } from './useSaveSale';
 
 interface SaleFormProps {
-  data: WorkFormData;
+  data: SaleFormData;
   initialCustomerId: string | null;
 }
 
@@ -53,7 +55,7 @@ function SaleForm({ data, initialCustomerId }: SaleFormProps): ReactElement {
 
   const divisionSales = data.recentEntries.filter((sale) => sale.division === division);
   const walkInSales = divisionSales.filter((sale) => sale.customerId === null);
-  const isWalkIn = customerId === null && paymentMode === 'paid';
+  const isWalkIn = isWalkInSale({ customerId, paymentMode });
 
   const applyDivision = (newDivision: Division): void => {
     const { productId, trips } = form.getValues();
@@ -63,6 +65,12 @@ function SaleForm({ data, initialCustomerId }: SaleFormProps): ReactElement {
     const offeredProducts = getOfferedProducts(products, { kind: 'sale', division: newDivision });
     if (offeredProducts.some(({ id }) => id === productId)) return;
     setProductValues(form, getProductValues(findSoleProduct(offeredProducts), null));
+  };
+
+  // The truck field is often out of sight, and the plate would reach another customer's delivery note.
+  const clearCopiedPlate = (): void => {
+    if (form.getValues('vehiclePlate') === data.repeatedEntry?.vehiclePlate)
+      setFormValue(form, 'vehiclePlate', '');
   };
 
   return (
@@ -81,6 +89,7 @@ function SaleForm({ data, initialCustomerId }: SaleFormProps): ReactElement {
         label={t('terms.entities.customer')}
         suggestedIds={divisionSales.map((sale) => sale.customerId)}
         noneLabel={paymentMode === 'paid' ? t('terms.walkInBuyer') : undefined}
+        onSelect={clearCopiedPlate}
       />
       <ProductField form={form} data={data} />
       <QuantityAndPriceFields form={form} data={data} />
@@ -95,9 +104,17 @@ function SaleForm({ data, initialCustomerId }: SaleFormProps): ReactElement {
 }
 
 export function SaleFormScreen({ route }: ScreenProps<'SaleForm'>): ReactElement {
+  const { t } = useTranslation();
+  const customersQuery = useCustomers();
   return (
     <WorkFormLoader kind="sale" params={route.params}>
-      {(data) => <SaleForm data={data} initialCustomerId={route.params?.customerId ?? null} />}
+      {(data) => (
+        <FormLoader title={t('terms.kinds.sale')} query={customersQuery}>
+          {(customers) => (
+            <SaleForm data={{ ...data, customers }} initialCustomerId={route.params?.customerId ?? null} />
+          )}
+        </FormLoader>
+      )}
     </WorkFormLoader>
   );
 }

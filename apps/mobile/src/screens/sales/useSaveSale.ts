@@ -1,4 +1,5 @@
 import {
+  calculateCreditPart,
   calculateSaleAmount,
   canViewFinances,
   isOwner,
@@ -11,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { buildEntryWrite, type ParsedEntry } from '../../components/entries/useEntryForm';
 import { FormFieldError, type SubmitFields } from '../../components/forms/useFormSubmission';
 import { useConfirmation } from '../../components/overlays/ConfirmProvider';
-import { useChosenProduct } from '../../components/work/useChosenProduct';
+import { useChosenProduct, type ChosenProduct } from '../../components/work/useChosenProduct';
 import type { WorkFormProps } from '../../components/work/workForm';
 import { getErrorCode } from '../../hooks/data/errors';
 import {
@@ -31,7 +32,7 @@ export function useSaveSale({ form, data }: WorkFormProps): SubmitFields<ParsedE
   const { t } = useTranslation();
   const { member } = useSession();
   const { formatAmount, formatQuantity } = useFormatters();
-  const { describeViolation } = usePriceText();
+  const { describeViolation, formatUnitPrice } = usePriceText();
   const today = useToday();
   const chosen = useChosenProduct(form);
   const requestConfirmation = useConfirmation();
@@ -45,7 +46,7 @@ export function useSaveSale({ form, data }: WorkFormProps): SubmitFields<ParsedE
     if (!partPayment) return [saleWrite];
 
     const saleAmount = calculateSaleAmount(sale.qty ?? 0, sale.price ?? 0);
-    if (partPayment.amount >= saleAmount) {
+    if (calculateCreditPart(saleAmount, partPayment.amount) === null) {
       throw new FormFieldError('amount', t('sales.partTooLarge', { total: formatAmount(saleAmount) }));
     }
     const payment: ParsedEntry = { ...partPayment, kind: 'payment_in', division: sale.division };
@@ -65,10 +66,18 @@ export function useSaveSale({ form, data }: WorkFormProps): SubmitFields<ParsedE
     });
   };
 
-  const confirmOverride = (violation: string): Promise<boolean> =>
+  const confirmOverride = (
+    price: number,
+    { product, unit }: ChosenProduct,
+    violation: string,
+  ): Promise<boolean> =>
     requestConfirmation({
       title: t('sales.override.title'),
-      message: t('sales.override.message', { violation }),
+      message: t('sales.override.message', {
+        product: product.name,
+        price: formatUnitPrice(price, unit),
+        violation,
+      }),
       confirmLabel: t('sales.override.confirm'),
     });
 
@@ -87,9 +96,9 @@ export function useSaveSale({ form, data }: WorkFormProps): SubmitFields<ParsedE
       return await saveAfterStockCheck({ ...sale, priceOverride });
     } catch (error) {
       const violation = getErrorCode(error) === 'price_limit' && chosen && describeViolation(sale, chosen);
-      if (!violation) throw error;
+      if (!violation || sale.price === null) throw error;
       if (!isOwner(member)) throw new FormFieldError('price', violation);
-      if (!(await confirmOverride(violation))) return 'cancelled';
+      if (!(await confirmOverride(sale.price, chosen, violation))) return 'cancelled';
       return saveAfterStockCheck({ ...sale, priceOverride: true });
     }
   };

@@ -6,9 +6,10 @@ import { useChosenProduct } from '../../components/work/useChosenProduct';
 import type { WorkFormProps } from '../../components/work/workForm';
 import { useLastSale } from '../../hooks/data/useCustomerSales';
 import { useFormatters } from '../../hooks/useFormatters';
+import { isWalkInSale } from './saleValues';
 
 interface SuggestedPrice {
-  /** The chosen customer's newest sale of the chosen product. */
+  /** The chosen customer's newest sale of the chosen product, or a recent one to a walk-in buyer. */
   lastSale: Entry | null;
   /** Stops the suggestions, so that a typed price is never replaced. */
   markPriceTyped: () => void;
@@ -18,11 +19,19 @@ interface SuggestedPrice {
 export function useSuggestedPrice({ form, data }: WorkFormProps): SuggestedPrice {
   const { repeatedEntry } = data;
   const { formatNumberInput } = useFormatters();
-  const [customerId, productId] = useWatch({ control: form.control, name: ['customerId', 'productId'] });
+  const [customerId, productId, paymentMode] = useWatch({
+    control: form.control,
+    name: ['customerId', 'productId', 'paymentMode'],
+  });
   const chosen = useChosenProduct(form);
-  const { data: lastSale = null, isPending } = useLastSale(customerId, productId, data.id);
+  const { data: customerSale, isPending } = useLastSale(customerId, productId, data.id);
   const isPriceTyped = useRef(data.entry !== null);
 
+  const isWalkIn = isWalkInSale({ customerId, paymentMode });
+  const walkInSale = data.recentEntries.find(
+    (sale) => sale.customerId === null && sale.productId === productId && sale.id !== data.id,
+  );
+  const lastSale = (isWalkIn ? walkInSale : customerSale) ?? null;
   const isRepeated = repeatedEntry?.customerId === customerId && repeatedEntry.productId === productId;
   const sourceSale = isRepeated ? repeatedEntry : lastSale;
 
@@ -39,8 +48,8 @@ export function useSuggestedPrice({ form, data }: WorkFormProps): SuggestedPrice
   });
 
   // These follow the user's choices, not `lastSale`: a sync must not change a price that is on the screen.
-  useEffect(() => fillUnit(), [customerId, productId, isPending]);
-  useEffect(() => fillPrice(), [customerId, productId, isPending, chosen?.unit]);
+  useEffect(() => fillUnit(), [customerId, isWalkIn, productId, isPending]);
+  useEffect(() => fillPrice(), [customerId, isWalkIn, productId, isPending, chosen?.unit]);
 
   const markPriceTyped = (): void => {
     isPriceTyped.current = true;
