@@ -199,6 +199,17 @@ describe('the customer detail', () => {
   });
 });
 
+describe('the customer form', () => {
+  it('warns of a name that exists in the other alphabet', async () => {
+    await openCustomerList(createPhoneWithDebtor());
+    await tap('New customer');
+
+    await fill('Name', 'Нурафшон');
+
+    expect(await screen.findByText(/^“Nurafshon” is already a customer/)).toBeOnTheScreen();
+  });
+});
+
 describe('removing a customer', () => {
   it('deletes one without entries', async () => {
     const phone = createPhone();
@@ -251,8 +262,8 @@ describe('search', () => {
     await waitForNames(['Oʻktam aka', 'Ўктам', 'Oktam sand'], ['Nurafshon', 'Gravel']);
   });
 
-  it('finds a customer by a part of the phone number', async () => {
-    await searchFor(createPhoneWithDebtor(), '1234567');
+  it.each(['1234567', '123-45-67'])('finds a customer by %s, a part of the phone number', async (query) => {
+    await searchFor(createPhoneWithDebtor(), query);
 
     await waitForNames(['Nurafshon']);
   });

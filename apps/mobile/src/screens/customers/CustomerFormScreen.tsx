@@ -15,6 +15,7 @@ import { useSaveWrites } from '../../hooks/data/useSaveWrites';
 import { useSession } from '../../hooks/data/useSession';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
+import { CustomerNameField } from './CustomerNameField';
 
 function CustomerForm({ data }: { data: RecordFormData<Customer> }): ReactElement {
   const { record: customer, initialName, title } = data;
@@ -41,11 +42,11 @@ function CustomerForm({ data }: { data: RecordFormData<Customer> }): ReactElemen
 
   return (
     <FormScreen form={form} title={title} onSubmit={saveCustomer}>
-      <TextField
+      <CustomerNameField
+        customerId={data.id}
         control={control}
         name="name"
         label={t('customers.name')}
-        autoCapitalize="words"
         autoFocus={!customer}
       />
       <TextField

@@ -9,9 +9,9 @@ export type CustomerOrder = (typeof CUSTOMER_ORDERS)[number];
 export const BALANCE_FILTERS = ['all', 'debtors', 'advances'] as const;
 export type BalanceFilter = (typeof BALANCE_FILTERS)[number];
 
-/** The phone number is compacted, so it is found with or without its spaces. */
+/** The phone number is found with or without its spaces and punctuation. */
 export function getCustomerSearchText({ name, phoneNumber, note }: Customer): string {
-  return [name, getDialableNumber(phoneNumber ?? ''), note].join(' ');
+  return [name, phoneNumber, getDialableNumber(phoneNumber ?? ''), note].join(' ');
 }
 
 export function matchesBalanceFilter({ debt }: CustomerWithDebt, filter: BalanceFilter): boolean {
