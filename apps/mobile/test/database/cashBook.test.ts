@@ -89,7 +89,7 @@ describe('listDayMovements', () => {
 });
 
 describe('listLoanEntries', () => {
-  it('returns the entries of every page', async () => {
+  it('returns more entries than a page holds', async () => {
     const { api, buildFields } = createCashBook();
     const loan = api.addRecord('loan');
     api.addEntries(120, { ...buildFields('2026-03-10', 'loan_repay', 1), loanId: loan.id });

@@ -20,7 +20,8 @@ export function calculateAccruedInterest(
 ): number {
   const countAccrualDays = (date: string): number =>
     Math.max(0, countDaysBetween(date < startDate ? startDate : date, toDate));
-  const principalDays = loanPostings.reduce(
+  const repayments = loanPostings.filter(({ value }) => value !== 0);
+  const principalDays = repayments.reduce(
     (sum, { date, value }) => sum.plus(new Big(fromHundredths(value)).times(countAccrualDays(date))),
     new Big(principal).times(countAccrualDays(startDate)),
   );

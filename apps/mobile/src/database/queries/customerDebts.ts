@@ -23,12 +23,14 @@ export interface CustomerPayment {
 
 // A charge is what a credit sale or a refund adds to the debt.
 const FROM_CHARGES = `FROM postings WHERE ledger = 'customer' AND subject_id = customer_id AND value > 0`;
+const FROM_MONTHS = `FROM monthly_totals WHERE subject_id = customer_id AND ledger = 'customer'`;
 const FROM_MONTHLY_CHARGES = `FROM monthly_totals
   WHERE subject_id = customer_id AND ledger IN ('customer', 'customer_payment')`;
 
 /**
- * The unpaid charges are the newest ones that add up to the debt. Stored totals give the month of the oldest
- * of them, so postings are read only for that month and for the last 60 days.
+ * The unpaid charges are the newest ones that add up to the debt. The query steps back through the stored
+ * months until they cover it, and reads postings only for the month that it ends in and for the last 60 days.
+ * A negative `remaining_debt` is the part of that month's charges that is paid.
  */
 function listChargeSummaries(
   database: SqlDatabase,
@@ -37,24 +39,21 @@ function listChargeSummaries(
 ): Promise<(ChargeSummary & { customerId: string; debt: number })[]> {
   const startDates = getDebtAgeStartDates(today);
   return database.getAllAsync(
-    `WITH oldest_months AS MATERIALIZED (
-       SELECT customer_id, debt, (
-         SELECT MAX(month)
-         FROM (SELECT month, SUM(SUM(total)) OVER (ORDER BY month DESC ROWS UNBOUNDED PRECEDING) AS charged
-               ${FROM_MONTHLY_CHARGES} GROUP BY month)
-         WHERE charged >= debt) AS oldest_month
-       FROM (${selectJsonRows(['customer_id', 'debt'])})),
-     debtors AS MATERIALIZED (
-       SELECT *, (SELECT IFNULL(SUM(total), 0) ${FROM_MONTHLY_CHARGES} AND month > oldest_month) AS charged_later
-       FROM oldest_months)
+    `WITH RECURSIVE months (customer_id, debt, oldest_month, earlier_month, remaining_debt) AS (
+       SELECT customer_id, debt, NULL, (SELECT MAX(month) ${FROM_MONTHS}), debt
+       FROM (${selectJsonRows(['customer_id', 'debt'])})
+       UNION ALL
+       SELECT customer_id, debt, earlier_month, (SELECT MAX(month) ${FROM_MONTHS} AND month < earlier_month),
+         remaining_debt - (SELECT SUM(total) ${FROM_MONTHLY_CHARGES} AND month = earlier_month)
+       FROM months WHERE remaining_debt > 0 AND earlier_month IS NOT NULL)
      SELECT customer_id AS customerId, debt,
        (SELECT IFNULL(SUM(value), 0) ${FROM_CHARGES} AND date >= ?2) AS last30DaysTotal,
        (SELECT IFNULL(SUM(value), 0) ${FROM_CHARGES} AND date >= ?3) AS last60DaysTotal,
-       (SELECT MAX(date)
-        FROM (SELECT date, SUM(value) OVER (ORDER BY date DESC) AS charged
+       (SELECT MIN(date)
+        FROM (SELECT date, SUM(value) OVER (ORDER BY date ROWS UNBOUNDED PRECEDING) AS charged
               ${FROM_CHARGES} AND date BETWEEN oldest_month || '-01' AND oldest_month || '-31')
-        WHERE charged + charged_later >= debt) AS oldestUnpaidDate
-     FROM debtors`,
+        WHERE remaining_debt <= 0 AND charged > -remaining_debt) AS oldestUnpaidDate
+     FROM months WHERE remaining_debt <= 0 OR earlier_month IS NULL`,
     [
       JSON.stringify(debtors.map(({ id, debt }) => [id, toHundredths(debt)])),
       startDates.upTo30Days,

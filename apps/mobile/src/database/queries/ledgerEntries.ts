@@ -103,9 +103,9 @@ async function sumTotalsAfter(
   });
   const totals = await database.getAllAsync<{ total: number }>(
     `WITH spans AS MATERIALIZED (${selectJsonRows(SPAN_COLUMNS)})
-     SELECT (SELECT IFNULL(SUM(total), 0) FROM monthly_totals
-             WHERE ledger = ?2 AND subject_id = ?3 AND month < span_month)
-          + SUM((SELECT IFNULL(SUM(value), 0) FROM postings
+     SELECT SUM((SELECT IFNULL(SUM(total), 0) FROM monthly_totals
+                 WHERE start_date = span_month AND ledger = ?2 AND subject_id = ?3 AND month < span_month)
+              + (SELECT IFNULL(SUM(value), 0) FROM postings
                  WHERE ledger = ?2 AND subject_id = ?3
                    AND (date, created_order, entry_key) > (start_date, start_order, start_key)
                    AND (date, created_order, entry_key) <= (last_date, last_order, last_key)))

@@ -1,19 +1,17 @@
+import type { Entry } from '@toshdaftar/domain';
+
+import { parseRecordColumns, type RecordColumns } from '../records';
 import type { SqlDatabase } from '../sqlDatabase';
-import type { EntryCursor, ListedEntry, Page } from './entryPages';
-import { listLedgerEntries } from './ledgerEntries';
+import { NEWEST_FIRST, type ListedEntry } from './entryPages';
 
 /** Returns every receipt and payment of a loan, newest first, since the interest estimate needs all of them. */
 export async function listLoanEntries(database: SqlDatabase, loanId: string): Promise<ListedEntry[]> {
-  const entries: ListedEntry[] = [];
-  let cursor: EntryCursor | null = null;
-  do {
-    const page: Page<ListedEntry> = await listLedgerEntries(
-      database,
-      { ledger: 'loan', subjectId: loanId },
-      cursor,
-    );
-    entries.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return entries;
+  const selectKeys = (table: string): string =>
+    `SELECT entry_key FROM ${table} WHERE ledger = 'loan' AND subject_id = ?1`;
+  const rows = await database.getAllAsync<RecordColumns>(
+    `SELECT record, sync_state FROM entries
+     WHERE entry_key IN (${selectKeys('postings')} UNION ALL ${selectKeys('rejected_postings')}) ${NEWEST_FIRST}`,
+    [loanId],
+  );
+  return rows.map(parseRecordColumns<Entry>);
 }
