@@ -8,9 +8,9 @@ import {
   type PeriodClose,
 } from '@toshdaftar/domain';
 
-import { getEntryKindLabel } from '../components/entries/useEntrySummary';
 import { joinDetails } from '../components/lists/joinDetails';
 import type { ApiSchemas } from '../hooks/data/useApi';
+import { getEntryKindLabel } from '../i18n/entryKindLabel';
 import { describeEntry } from './entryFields';
 import { getRecordName, type FieldValues, type LogTextContext } from './fieldValues';
 import { describeBusiness, describeMember, describePeriod } from './managementFields';

@@ -1,6 +1,5 @@
 import { getEntryReference } from '@toshdaftar/domain';
 
-import { getEntryKindLabel } from '../components/entries/useEntrySummary';
 import {
   listExportedEntries,
   listExportedEntryKeys,
@@ -8,6 +7,7 @@ import {
 } from '../database/queries/entryExport';
 import type { ListedEntry } from '../database/queries/entryPages';
 import { getRecordNames, type RecordNames } from '../database/queries/recordNames';
+import { getEntryKindLabel } from '../i18n/entryKindLabel';
 import {
   createPagedTable,
   formatIsoTimestamp,

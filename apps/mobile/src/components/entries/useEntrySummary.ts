@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRecordNames } from '../../hooks/data/useRecordNames';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getEntryKindLabel } from '../../i18n/entryKindLabel';
 import type { Formatters } from '../../i18n/formatters';
 import { joinDetails } from '../lists/joinDetails';
 import type { ListRowProps } from '../lists/ListRow';
@@ -17,13 +18,6 @@ export type EntrySummary = Pick<
 interface SummaryContext extends Formatters {
   t: TFunction;
   getName: (id: string | null) => string;
-}
-
-/** Returns the name of the entry's kind. A payment without a customer is "Other income". */
-export function getEntryKindLabel(entry: Pick<Entry, 'kind' | 'customerId'>, t: TFunction): string {
-  return entry.kind === 'payment_in' && entry.customerId === null
-    ? t('terms.otherIncome')
-    : t(`terms.kinds.${entry.kind}`);
 }
 
 function summarizeCashMovement(

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/basics/AppText';
-import { getEntryKindLabel } from '../../components/entries/useEntrySummary';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SummaryCard } from '../../components/layout/SummaryCard';
@@ -18,6 +17,7 @@ import { useEntry, type ListedEntry } from '../../hooks/data/useEntries';
 import { useRecordNames } from '../../hooks/data/useRecordNames';
 import { useSession } from '../../hooks/data/useSession';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getEntryKindLabel } from '../../i18n/entryKindLabel';
 import type { ScreenProps } from '../../navigation/types';
 import { EntryDetailFooter } from './EntryDetailFooter';
 import { EntryFieldRows } from './EntryFieldRows';
