@@ -22,7 +22,8 @@ export interface Config {
 }
 
 export const PASSWORD_HASH_COST = 10;
-const SYNC_PAGE_SIZE = 2000;
+/** Larger pages make a first sync faster, and raise the server's peak memory. */
+const SYNC_PAGE_SIZE = 1500;
 
 const environmentSchema = object({
   DATABASE_URL: string().required(),

@@ -35,7 +35,7 @@ function getAction({ before, after }: RecordChange<RecordEntity>): LogItemRow['a
   return 'deleted' in after && after.deleted ? 'delete' : 'update';
 }
 
-function createLogItem(change: RecordChange<RecordEntity>, member: Member): LogItemRow {
+export function createLogItem(change: RecordChange<RecordEntity>, member: Member): LogItemRow {
   const { entity, before, after, baseVersion } = change;
   return {
     businessId: member.businessId,
