@@ -1,5 +1,5 @@
 function createEmitter() {
-  const listeners = new Set();
+  const listeners = new Set<(value: boolean) => void>();
   return {
     subscribe(listener) {
       listeners.add(listener);

@@ -11,11 +11,17 @@ function loadSqlJs() {
   return sqlJsPromise;
 }
 
-function selectRows(file, source, parameters) {
+function selectRows<Row>(file, source, parameters) {
   const statement = file.prepare(source, parameters);
   try {
-    const rows = [];
-    while (statement.step()) rows.push(statement.getAsObject());
+    // Like expo-sqlite, this reads the column names once. `getAsObject` would decode them for every row.
+    const columnNames = statement.getColumnNames();
+    const rows: Row[] = [];
+    while (statement.step()) {
+      rows.push(
+        Object.fromEntries(statement.get().map((value, index) => [columnNames[index], value])) as Row,
+      );
+    }
     return rows;
   } finally {
     statement.free();
@@ -28,11 +34,11 @@ function selectRows(file, source, parameters) {
  */
 export function createFakeReplicaStorage() {
   const { throwIfFaulty, ...faultControls } = createFaultInjector();
-  let file = null;
+  let file;
 
   return {
     ...faultControls,
-    hasFile: () => file !== null,
+    hasFile: () => file !== undefined,
 
     async openDatabase() {
       throwIfFaulty('openDatabase');
@@ -52,7 +58,7 @@ export function createFakeReplicaStorage() {
           if (/^(BEGIN|COMMIT|ROLLBACK)$/.test(source)) isInTransaction = source === 'BEGIN';
         },
         runAsync: async (source, parameters) => void getFile(source).run(source, parameters),
-        getAllAsync: async (source, parameters) => selectRows(getFile(source), source, parameters),
+        getAllAsync: async <Row>(source, parameters) => selectRows<Row>(getFile(source), source, parameters),
         async closeAsync() {
           isOpen = false;
           if (isInTransaction) file.exec('ROLLBACK');
@@ -63,7 +69,7 @@ export function createFakeReplicaStorage() {
     async deleteDatabase() {
       throwIfFaulty('deleteDatabase');
       file.close();
-      file = null;
+      file = undefined;
     },
 
     /** Overwrites the file from `byteOffset` to its end. */

@@ -3,7 +3,7 @@ export const DISK_IO_ERROR = new Error('disk I/O error');
 
 /** Makes the operations of a fake storage fail. A pattern is a RegExp over the operation's description. */
 export function createFaultInjector() {
-  let faults = [];
+  let faults: { pattern: Pick<RegExp, 'test'>; error: Error; isOneTime: boolean }[] = [];
   return {
     /** Called by the fake before each operation. */
     throwIfFaulty(operation) {
