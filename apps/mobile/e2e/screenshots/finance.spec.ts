@@ -1,3 +1,4 @@
+import { getToday } from '../support/apiSession';
 import { expect, test } from '../support/demoFixtures';
 
 async function openEnterprise(phone, member, t) {
@@ -33,6 +34,9 @@ test('enterprise and its forms', async ({ phone, owner, capture, t }) => {
   await phone.tap(t('terms.kinds.transfer'));
   await phone.fill(t('terms.fields.amount'), '999999999999');
   await capture('enterprise-transfer-form');
+  await phone.fill(t('terms.fields.amount'), '1,250');
+  await phone.tap(t('common.save'));
+  await capture('enterprise-transfer-form-error');
   await discardForm(phone, t);
 
   for (const [name, titleKey] of [
@@ -55,6 +59,8 @@ test('accounts and the cash book', async ({ phone, owner, capture, t }) => {
   await capture('account-list');
   await phone.tap(t('records.new.account'));
   await capture('account-form');
+  await phone.tap(t('common.save'));
+  await capture('account-form-error');
   await phone.goBack();
 
   await phone.getRow('Asosiy kassa').click();
@@ -71,6 +77,10 @@ test('accounts and the cash book', async ({ phone, owner, capture, t }) => {
     await capture(`account-${name}`);
     await phone.tap(t('common.close'));
   }
+  await chooseFromSheet(phone, t('records.actions'), t('common.edit'));
+  await expect(phone.getByText(t('records.openingLocked'))).toBeVisible();
+  await capture('account-form-locked');
+  await phone.goBack();
   await chooseFromSheet(phone, t('accounts.goToDate'), t('common.yesterday'));
   await capture('account-detail-earlier');
   await chooseFromSheet(phone, t('accounts.goToDate'), t('common.today'));
@@ -92,6 +102,8 @@ test('loans', async ({ phone, owner, capture, t }) => {
   await phone.tap(t('records.new.loan'));
   await phone.tap(t('loans.isReceived'));
   await capture('loan-form');
+  await phone.tap(t('common.save'));
+  await capture('loan-form-error');
   await discardForm(phone, t);
 
   const loans = await owner.callApi('GET', '/loans');
@@ -104,6 +116,8 @@ test('loans', async ({ phone, owner, capture, t }) => {
   await capture('loan-payment-form');
   await phone.fill(t('loans.principalPart'), '999999999999');
   await phone.tap(t('common.save'));
+  const [textBeforeAmount] = t('loans.aboveOutstanding', { amount: '|' }).split('|');
+  await expect(phone.page.getByText(textBeforeAmount)).toBeVisible();
   await capture('loan-payment-form-error');
   await discardForm(phone, t);
   await phone.goBack();
@@ -111,7 +125,7 @@ test('loans', async ({ phone, owner, capture, t }) => {
   await phone.tap('Vodiy Bank');
   await chooseFromSheet(phone, t('records.actions'), t('common.edit'));
   await phone.fill(t('loans.principal'), '125000000');
-  await capture('loan-form-edit');
+  await capture('loan-form-closed-period');
   await phone.setAirplaneMode(true);
   await phone.tap(t('common.save'));
   await expect(phone.getByText(t('queue.pendingNotice'))).toBeVisible();
@@ -134,11 +148,74 @@ test('finances of an empty business', async ({ phone, emptyOwner, capture, t }) 
   await phone.tap(t('loans.title'));
   await capture('loan-list-empty');
   await phone.goBack();
-  await phone.tap(t('terms.accountTypes.cash'));
+  await phone.openFromMore(t('more.accounts'));
   await capture('account-list-empty');
   await phone.tap(t('common.add'));
   await phone.fill(t('accounts.name'), 'Kassa 1');
   await phone.tap(t('common.save'));
   await phone.tap('Kassa 1');
   await capture('account-detail-empty');
+  await chooseFromSheet(phone, t('accounts.goToDate'), t('common.yesterday'));
+  await capture('account-detail-no-match');
+});
+
+test('repaid loans and rejected records', async ({ phone, emptyOwner, capture, t }) => {
+  await emptyOwner.addRecord('account', { name: 'Kassa 1', type: 'cash', openingBalance: 5_000_000 });
+  const bank = await emptyOwner.addRecord('account', { name: 'Ipoteka Bank', type: 'bank' });
+  const addLoan = async (lender, principal, entryKinds) => {
+    const loan = await emptyOwner.addRecord('loan', {
+      lender,
+      principal,
+      ratePct: 22,
+      startDate: getToday(),
+    });
+    const fields = { division: 'enterprise', loanId: loan.id, accountId: bank.id, amount: principal };
+    for (const kind of entryKinds) await emptyOwner.addRecord('entry', { ...fields, kind });
+  };
+  await addLoan('Vodiy Bank', 80_000_000, ['loan_in']);
+  await addLoan('Akmal aka', 15_000_000, ['loan_in', 'loan_repay']);
+  const cashier = await emptyOwner.addStaff({ enterprise: { create: true, edit: true, export: true } });
+  await openEnterprise(phone, cashier, t);
+
+  await phone.tap(t('loans.title'));
+  await phone.tap('Akmal aka');
+  await capture('loan-detail-repaid');
+  await phone.goBack();
+  await phone.tap('Vodiy Bank');
+  await chooseFromSheet(phone, t('records.actions'), t('common.edit'));
+  await phone.fill(t('loans.principal'), '85000000');
+  await capture('loan-form-edit');
+  await discardForm(phone, t);
+  await phone.goBack();
+
+  await phone.setAirplaneMode(true);
+  await phone.tap(t('records.new.loan'));
+  await phone.fill(t('loans.lender'), 'Hamkor Bank');
+  await phone.fill(t('loans.principal'), '30000000');
+  await phone.tap(t('common.save'));
+  await expect(phone.getRow('Hamkor Bank')).toBeVisible();
+  await phone.goBack();
+  await phone.tap(t('enterprise.newTransfer'));
+  await phone.fill(t('terms.fields.amount'), '1500000');
+  await phone.tap(t('common.save'));
+  await expect(phone.getByText(t('enterprise.monthlyReport'))).toBeVisible();
+  await emptyOwner.callApi('PATCH', `/staff/${cashier.member.uid}`, {
+    permissions: { enterprise: { export: true } },
+  });
+  await phone.setAirplaneMode(false);
+  await expect(phone.getByText(t('queue.rejected'))).toBeVisible();
+  await capture('enterprise-rejected');
+
+  await phone.tap(t('terms.accountTypes.cash'));
+  await capture('account-detail-rejected');
+  await phone.goBack();
+  await phone.tap(t('loans.title'));
+  await capture('loan-list-rejected');
+  await phone.tap('Hamkor Bank');
+  await capture('loan-detail-rejected');
+  await phone.goBack();
+  await phone.goBack();
+  await phone.openFromMore(t('more.export'));
+  await phone.getByText(t('exportData.rejectedNotice')).scrollIntoViewIfNeeded();
+  await capture('export-rejected');
 });

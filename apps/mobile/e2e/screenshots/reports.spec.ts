@@ -34,7 +34,12 @@ test('monthly report and export', async ({ phone, owner, capture, t }) => {
   await captureFigure(t('terms.kinds.extraction'), 'report-production');
   await phone.goBack();
 
+  const heldRoute = new Promise((resolve) => phone.page.route('**/telegram', resolve, { times: 1 }));
   await phone.tap(t('telegram.sendReport'));
+  await capture('telegram-sending');
+  await (await heldRoute).abort();
+  await capture('telegram-no-answer');
+  await phone.tap(t('common.retry'));
   await expect(phone.getByText(t('telegram.allSent'))).toBeVisible();
   await capture('telegram-sent');
   await phone.tap(t('common.done'));
@@ -46,6 +51,10 @@ test('monthly report and export', async ({ phone, owner, capture, t }) => {
 
   await phone.tap(t('exportData.datasets.changeLog.title'));
   await phone.tap(t('exportData.period.allTime'));
+  await phone.page.route(/log-items/, (route) => route.abort(), { times: 1 });
+  await phone.tap(t('exportData.export'));
+  await expect(phone.getByText(t('exportData.failed'))).toBeVisible();
+  await capture('export-error');
   // The second page never arrives, which keeps the progress on the screen.
   await phone.page.route(/log-items\?.*cursor/, () => {});
   await phone.tap(t('exportData.export'));
@@ -76,6 +85,13 @@ test('report of a new business and Telegram setup', async ({ phone, emptyOwner, 
   await capture('telegram-no-chat');
   await phone.tap(t('telegram.setUp'));
   await capture('telegram-settings');
+  await phone.fill(t('telegram.chatId'), 'Karyer');
+  await phone.tap(t('telegram.test.saveAndSend'));
+  await capture('telegram-settings-error');
+  await phone.fill(t('telegram.chatId'), 'https://t.me/c/1234567890/56');
+  await phone.tap(t('telegram.test.saveAndSend'));
+  await expect(phone.getByText(t('telegram.test.sentTitle'))).toBeVisible();
+  await capture('telegram-settings-sent');
   // The development server refuses every message to this chat.
   await phone.fill(t('telegram.chatId'), '404');
   await phone.tap(t('telegram.test.saveAndSend'));
