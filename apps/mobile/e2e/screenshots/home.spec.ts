@@ -1,4 +1,12 @@
+import { getToday } from '../support/apiSession';
 import { expect, test } from '../support/demoFixtures';
+
+async function addExpense(phone, t, amount) {
+  await phone.openNewEntry('expense');
+  await phone.fill(t('terms.fields.amount'), amount);
+  await phone.tap(t('common.save'));
+  await expect(phone.getByText(t('queue.pending'))).toBeVisible();
+}
 
 test('home, entries and more', async ({ phone, owner, capture, t }) => {
   await phone.signIn(owner);
@@ -53,17 +61,45 @@ test('expense and payment forms', async ({ phone, owner, capture, t }) => {
   await capture('payment-form');
 });
 
+test('closed period', async ({ phone, emptyOwner, capture, t }) => {
+  const account = await emptyOwner.addRecord('account', {
+    name: 'Kassa',
+    type: 'cash',
+    openingBalance: 900_000,
+  });
+  await emptyOwner.addRecord('entry', {
+    kind: 'expense',
+    division: 'quarry',
+    expenseCategory: 'fuel',
+    accountId: account.id,
+    amount: 200_000,
+  });
+  await emptyOwner.callApi('PATCH', '/business', { onboardingDismissed: true });
+  await phone.signIn(emptyOwner);
+  await phone.setAirplaneMode(true);
+  await addExpense(phone, t, '350000');
+  await emptyOwner.callApi('POST', `/periods/quarry_${getToday().slice(0, 7)}/close`, {
+    pendingEntryIds: [],
+  });
+  await phone.setAirplaneMode(false);
+  await phone.tap(t('queue.rejectedCount', { count: 1 }));
+  await capture('queue-closed-period');
+  await phone.goBack();
+
+  await phone.tap(t('terms.categories.fuel'));
+  await capture('entry-detail-closed');
+  await phone.goBack();
+
+  await phone.openNewEntry('expense');
+  await phone.fill(t('terms.fields.amount'), '2400000');
+  await capture('expense-form-closed');
+});
+
 test('queue', async ({ phone, owner, capture, t }) => {
   const cashier = await owner.addStaff(
     { quarry: { create: true }, enterprise: { view: true } },
     { name: 'Malika' },
   );
-  const addExpense = async (amount) => {
-    await phone.openNewEntry('expense');
-    await phone.fill(t('terms.fields.amount'), amount);
-    await phone.tap(t('common.save'));
-    await expect(phone.getByText(t('queue.pending'))).toBeVisible();
-  };
   await phone.signIn(cashier);
   await phone.openFromMore(t('queue.title'));
   await capture('queue-empty');
@@ -71,7 +107,7 @@ test('queue', async ({ phone, owner, capture, t }) => {
   await phone.openTab(t('home.tab'));
 
   await phone.setAirplaneMode(true);
-  await addExpense('350000');
+  await addExpense(phone, t, '350000');
   await owner.callApi('PATCH', `/staff/${cashier.member.uid}`, {
     permissions: { enterprise: { create: true } },
   });
@@ -79,7 +115,7 @@ test('queue', async ({ phone, owner, capture, t }) => {
   await expect(phone.getByText(t('queue.rejected'))).toBeVisible();
   await expect(phone.getByRole('tab', t('terms.divisions.quarry'))).toBeHidden();
   await phone.setAirplaneMode(true);
-  await addExpense('1200000');
+  await addExpense(phone, t, '1200000');
   await capture('home-offline');
 
   await phone.tap(t('queue.rejected'));

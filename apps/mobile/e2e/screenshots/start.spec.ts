@@ -10,6 +10,23 @@ test('sign-in', async ({ phone, capture, t }) => {
   await capture('sign-in-error');
 });
 
+test('sign-out with an unsent entry', async ({ phone, foreman, capture, t }) => {
+  await phone.signIn(foreman);
+  await phone.setAirplaneMode(true);
+  await phone.openNewEntry('expense');
+  await phone.fill(t('terms.fields.amount'), '350000');
+  await phone.tap(t('common.save'));
+  await phone.tap(t('queue.pending'));
+  await capture('entry-detail-pending');
+  await phone.goBack();
+
+  await phone.openFromMore(t('auth.signOut'));
+  await capture('sign-out-dialog');
+  await phone.tap(t('auth.signOut'));
+  await phone.getByText(t('auth.unsentTitle')).scrollIntoViewIfNeeded();
+  await capture('sign-in-unsent');
+});
+
 test('first sync', async ({ phone, owner, capture }) => {
   const heldRoutes = [];
   await phone.page.route(/\/sync\?/, (route) => heldRoutes.push(route));
@@ -28,10 +45,33 @@ test('setup and checklist', async ({ phone, newOwner, capture, t }) => {
   await phone.submitCredentials(newOwner);
   await phone.fill(t('setup.name'), 'Oqtosh Karyer');
   await capture('setup');
+  await phone.setAirplaneMode(true);
+  await capture('setup-offline');
+  await phone.setAirplaneMode(false);
 
   await phone.tap(t('setup.submit'));
   await expect(phone.getByText(t('home.checklist.title'))).toBeVisible();
   await capture('home-checklist');
+
+  await phone.openNewEntry('expense');
+  await phone.tap(t('common.save'));
+  await capture('expense-form-no-account');
+  await phone.goBack();
+  await phone.tap(t('home.allEntries'));
+  await capture('entry-list-empty');
+
+  const account = await newOwner.addRecord('account', { name: 'Kassa', type: 'cash' });
+  await newOwner.addRecord('product', { name: 'Gravel', unit: 't' });
+  await newOwner.addRecord('entry', {
+    kind: 'expense',
+    division: 'quarry',
+    date: '2026-01-15',
+    accountId: account.id,
+    amount: 200_000,
+  });
+  await phone.restartApp();
+  await expect(phone.getByText(t('home.checklist.progress', { doneCount: 5, taskCount: 5 }))).toBeVisible();
+  await capture('home-checklist-done');
 });
 
 test('member without grants', async ({ phone, owner, capture }) => {
