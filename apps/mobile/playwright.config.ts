@@ -1,6 +1,6 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './e2e/support/chromium';
 
 const PREVIEW_PORT = 8099;
 // Set PREVIEW_URL to use a preview that is already running, instead of building one.
@@ -8,11 +8,6 @@ const runningPreviewUrl = process.env.PREVIEW_URL;
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
-
-function findChromium() {
-  const command = 'command -v chromium || command -v chromium-browser';
-  return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
-}
 
 function defineScreenshotProject(language, options) {
   return { name: `screenshots-${language}`, testDir: 'e2e/screenshots', use: { language, ...options } };

@@ -23,7 +23,9 @@ export function createTranslator(language) {
 /** Runs in the page. Playwright's own offline mode would also stop the app itself from reloading. */
 function installAirplaneMode() {
   Object.defineProperty(navigator, 'onLine', {
-    get: () => sessionStorage.getItem('airplaneMode') !== 'true',
+    get() {
+      return sessionStorage.getItem('airplaneMode') !== 'true';
+    },
   });
 }
 
@@ -39,7 +41,7 @@ export async function openPhone(context, apiUrl, t) {
     query(page.locator('body:not(:has([role=dialog])), [role=dialog]')).and(
       page.locator(':not([aria-hidden=true] *):visible'),
     );
-  const getByRole = (role, name) => locate((root) => root.getByRole(role, { name, exact: true }));
+  const getByRole = (role, name?) => locate((root) => root.getByRole(role, { name, exact: true }));
 
   const phone = {
     page,
