@@ -43,3 +43,46 @@ test('customers and search', async ({ phone, owner, capture, t }) => {
   await expect(phone.getByRole('textbox', t('customers.name'))).toBeVisible();
   await capture('customers-form');
 });
+
+test('the first customers of a business', async ({ phone, emptyOwner, capture, t }) => {
+  const accountant = await emptyOwner.addStaff({ enterprise: { create: true, export: true } });
+  await phone.signIn(accountant);
+  await phone.openFromMore(t('more.customers'));
+  await expect(phone.getByText(t('customers.emptyTitle'))).toBeVisible();
+  await capture('customers-empty');
+
+  await phone.setAirplaneMode(true);
+  await emptyOwner.addRecord('customer', { name: 'Anvar aka' });
+  await phone.setAirplaneMode(false);
+  await phone.tap('Anvar aka');
+  await expect(phone.getByText(t('customers.noEntriesTitle'))).toBeVisible();
+  await capture('customers-detail-empty');
+  await phone.tap(t('customers.statement'));
+  await expect(phone.getByText(t('documents.share'))).toBeVisible();
+  await capture('documents-statement-empty');
+  await phone.goBack();
+  await phone.goBack();
+  await phone.tap(t('customers.balances.debtors'));
+  await capture('customers-no-match');
+  await phone.tap(t('common.clearFilter'));
+
+  await phone.setAirplaneMode(true);
+  await phone.tap(t('records.new.customer'));
+  await phone.fill(t('customers.name'), 'Анвар ака');
+  await phone.fill(t('customers.phoneNumber'), '12');
+  await phone.tap(t('common.save'));
+  await capture('customers-form-errors');
+  await phone.fill(t('customers.phoneNumber'), '');
+  await phone.fill(t('customers.openingDebt'), '999999999999');
+  await phone.tap(t('common.save'));
+  await expect(phone.getRow(t('queue.pending'))).toBeVisible();
+  await capture('customers-list-pending');
+
+  await emptyOwner.callApi('PATCH', `/staff/${accountant.member.uid}`, {
+    permissions: { enterprise: { view: true } },
+  });
+  await phone.setAirplaneMode(false);
+  await phone.getRow(t('queue.rejected')).click();
+  await expect(phone.getByText(t('queue.rejectedCreate'))).toBeVisible();
+  await capture('customers-detail-rejected');
+});
