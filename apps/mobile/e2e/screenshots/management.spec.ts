@@ -156,7 +156,9 @@ test('change log', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => 
   await phone.tap(t('common.close'));
   await phone.getByText(t('changeLog.marks.reopening')).evaluate((badge) => badge.scrollIntoView());
   await capture('log-scrolled');
-  await phone.getByText(values.productName).evaluate((note) => note.scrollIntoView({ block: 'center' }));
+  await phone
+    .getByText(`→ ${values.productName}`)
+    .evaluate((note) => note.scrollIntoView({ block: 'center' }));
   await capture('log-long-values');
   await phone.page.mouse.wheel(0, -5000);
   for (const filter of ['entity', 'action']) {

@@ -43,6 +43,14 @@ async function signInWithPermissions(permissions) {
   return { phone, staff, syncMemberChanges };
 }
 
+async function saveExpenseOffline(phone) {
+  await setOnline(phone, false);
+  await openNewEntry('Expense');
+  await fill('Amount', '200000');
+  await tap('Save');
+  await screen.findByText('pending');
+}
+
 function listTabNames() {
   return screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel);
 }
@@ -145,6 +153,33 @@ describe('a changed grant', () => {
 
     await waitFor(() => expect(screen.queryByLabelText('Edit')).not.toBeOnTheScreen());
   });
+
+  it('leaves an entry that was queued before its revocation with Retry, but without Fix', async () => {
+    const { phone, staff } = await signInWithPermissions({ quarry: { create: true } });
+    await saveExpenseOffline(phone);
+    phone.api.updateMember(staff.uid, { permissions: { quarry: { view: true } } });
+
+    await setOnline(phone, true);
+    await tap('1 entry needs attention');
+
+    await screen.findByLabelText('Retry');
+    expect(screen.queryByLabelText('Fix')).not.toBeOnTheScreen();
+  });
+
+  it('sends an entry that outlasted the loss of every grant, once it is given again', async () => {
+    const { phone, staff, syncMemberChanges } = await signInWithPermissions({ quarry: { create: true } });
+    await saveExpenseOffline(phone);
+    phone.api.updateMember(staff.uid, { permissions: {} });
+    await setOnline(phone, true);
+    await screen.findByText('You have no permissions yet');
+    await tap('1 entry needs attention');
+
+    await syncMemberChanges({ permissions: { quarry: { create: true } } });
+    await tap('Retry');
+
+    await screen.findByText('Everything is sent');
+    expect(listServerRecords(phone, 'entry').at(-1)).toMatchObject({ amount: 200_000, createdBy: staff.uid });
+  });
 });
 
 describe('a member with no grants', () => {
@@ -177,11 +212,7 @@ describe('a disabled member', () => {
 
   it('sends their unsent entry after being enabled and signing in again', async () => {
     const { phone, staff } = await signInWithPermissions({ quarry: { create: true } });
-    await setOnline(phone, false);
-    await openNewEntry('Expense');
-    await fill('Amount', '200000');
-    await tap('Save');
-    await screen.findByText('pending');
+    await saveExpenseOffline(phone);
     phone.api.updateMember(staff.uid, { active: false });
     await setOnline(phone, true);
     await screen.findByText('Account disabled by owner');
