@@ -50,6 +50,15 @@ describe('Home', () => {
     expect(screen.getByRole('button', { name: 'Unpaid wages' })).toHaveTextContent(/905 667Advances 200 000/);
   });
 
+  it('says that nothing is owed instead of counting no debtors', async () => {
+    const phone = createPhone();
+    phone.api.addRecord('customer');
+
+    await startSignedIn(phone);
+
+    expect(await screen.findByRole('button', { name: 'Customers owe' })).toHaveTextContent(/0Nothing owed/);
+  });
+
   it('adds up the money of today only', async () => {
     const { phone, addExpense } = createPhoneWithCash();
     addExpense({ amount: 200_000 });
@@ -81,6 +90,16 @@ describe('Home', () => {
       'Add a cash or bank account',
       'Make the first entry',
     ]);
+  });
+
+  it('drops the task rows of a finished checklist', async () => {
+    const phone = createPhone();
+    phone.api.addWorkedMonth();
+
+    await startSignedIn(phone);
+
+    await screen.findByText('5 of 5 done');
+    expect(screen.queryByText('Add a worker')).toBeNull();
   });
 
   it('hides a dismissed checklist', async () => {
@@ -160,6 +179,38 @@ describe('the entry detail', () => {
     );
   });
 
+  it.each([
+    ['a loan receipt', '01', 'Lender'],
+    ['an extraction', '02', 'Extraction · Gravel'],
+    ['a production with stone used', '02', 'Microcalcite'],
+    ['a blasting', '03', 'Blasting'],
+    ['a credit sale', '05', 'A'],
+    ['a paid sale in another unit', '06', 'Walk-in buyer'],
+    ['a wage payment', '08', 'W4'],
+    ['a customer’s payment', '11', 'B'],
+    ['an expense', '12', 'Other'],
+    ['a production with typed tonnes', '16', 'Microcalcite'],
+    ['an attendance', '17', 'Attendance'],
+    ['a transfer', '20', 'Transfer'],
+    ['an adjustment', '21', 'Sand'],
+    ['a loan repayment', '31', 'Lender'],
+    ['a loan’s interest', '31', 'Interest'],
+    ['an owner’s withdrawal', '31', 'Owner’s withdrawal'],
+  ])('queues nothing for an untouched edit of %s', async (_, day, rowTitle) => {
+    const phone = createPhone();
+    phone.api.addWorkedMonth();
+    phone.clock.setTime(`2026-03-${day}T07:00:00.000Z`);
+    await startSignedIn(phone);
+    await setOnline(phone, false);
+
+    await tap(rowTitle);
+    await tap('Edit');
+    await tap(/^Save( sale)?$/);
+
+    await screen.findByText('Saved');
+    expect(screen.queryByText(/1 entry waiting/)).toBeNull();
+  });
+
   it('takes a deleted entry out of the balance', async () => {
     await openExpense();
 
@@ -233,6 +284,63 @@ describe('the queue', () => {
 
     await screen.findByText('Everything is sent');
     expect(listServerRecords(phone, 'entry')).toMatchObject([{ amount: 150_000 }]);
+  });
+
+  it('says what makes Retry succeed', async () => {
+    await saveRejectedExpense();
+
+    await tap('1 entry needs attention');
+
+    expect(await screen.findByText(/Once the owner reopens the period/)).toBeOnTheScreen();
+  });
+
+  it('lets a member who may only create fix their rejected entry', async () => {
+    const { phone } = createPhoneWithCash();
+    await startSignedIn(phone, phone.api.addStaff({ quarry: { create: true } }));
+    phone.api.failOnce(/POST \/entries/, respondWithError('period_closed'));
+    await saveExpense('200000');
+
+    await tap('1 entry needs attention');
+    await tap('Fix');
+    await fill('Amount', '150000');
+    await tap('Save');
+
+    await waitFor(() => expect(listServerRecords(phone, 'entry')).toMatchObject([{ amount: 150_000 }]));
+  });
+
+  it('offers no Fix after the member has lost the permission', async () => {
+    const { phone } = createPhoneWithCash();
+    const foreman = phone.api.addStaff({ quarry: { create: true } });
+    await startSignedIn(phone, foreman);
+    await setOnline(phone, false);
+    await saveExpense('200000');
+    await screen.findByText('pending');
+
+    phone.api.updateMember(foreman.uid, { permissions: { quarry: { view: true } } });
+    await setOnline(phone, true);
+    await tap('1 entry needs attention');
+
+    await screen.findByText('Retry');
+    await waitFor(() => expect(screen.queryByText('Fix')).toBeNull());
+  });
+
+  it('offers no Fix for an edit of an entry that someone has deleted', async () => {
+    const { phone, addExpense } = createPhoneWithCash();
+    const expense = addExpense();
+    await startSignedIn(phone);
+    await setOnline(phone, false);
+    await tap('Fuel');
+    await tap('Edit');
+    await fill('Amount', '250000');
+    await tap('Save');
+    await screen.findByText('Saved');
+
+    phone.api.deleteRecord('entry', expense.id);
+    await setOnline(phone, true);
+    await tap('1 entry needs attention');
+
+    await screen.findByText('Not counted in any total');
+    expect(screen.queryByText('Fix')).toBeNull();
   });
 
   it('drops a rejected entry on Discard', async () => {
