@@ -1,5 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Modal, Platform, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  DeviceEventEmitter,
+  Keyboard,
+  Modal,
+  Platform,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createDelayedResponse } from '../fakes/api/failures';
@@ -91,6 +101,18 @@ describeOnPlatform('android', 'the back button', () => {
 
     expect(screen.queryByText(LEAVE_QUESTION)).not.toBeOnTheScreen();
     expect(await findInput('Amount')).toHaveDisplayValue('500');
+  });
+});
+
+describeOnPlatform('android', 'the keyboard on Android', () => {
+  it("opens for a form that a sheet opened, once the app's window has the focus", async () => {
+    await openExpenseForm();
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(await findInput('Amount'));
+    const [, onWindowFocus] = AppState.addEventListener.mock.calls.findLast(([type]) => type === 'focus');
+
+    onWindowFocus();
+
+    expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('current');
   });
 });
 

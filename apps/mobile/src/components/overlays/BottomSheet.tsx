@@ -7,23 +7,14 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  Easing,
-  Keyboard,
-  Modal,
-  PanResponder,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Easing, Modal, PanResponder, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, GUTTER, RADII, SPACING } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { IconButton } from '../basics/IconButton';
+import { useSheetKeyboard } from './useSheetKeyboard';
 
 const ENTRY_OFFSET = 120;
 const CLOSE_DRAG_DISTANCE = 80;
@@ -107,10 +98,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
   const { isOpen, onClose, title } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
+  useSheetKeyboard(isOpen);
 
   return (
     <Modal
