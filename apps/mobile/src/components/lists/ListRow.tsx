@@ -47,36 +47,34 @@ export function ListRow(props: ListRowProps): ReactElement {
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.body}>
-        <View style={styles.texts}>
-          <View style={styles.columns}>
-            <View style={styles.texts}>
-              <AppText variant="strong" numberOfLines={lineCount}>
-                {title}
+        <View style={styles.columns}>
+          <View style={styles.texts}>
+            <AppText variant="strong" numberOfLines={lineCount}>
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="secondary" numberOfLines={lineCount}>
+                {subtitle}
               </AppText>
-              {Boolean(subtitle) && (
-                <AppText variant="secondary" numberOfLines={lineCount}>
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
-            {hasFigures && (
-              <View style={styles.figures}>
-                {Boolean(value) && (
-                  <AppText
-                    variant="amount"
-                    tone={props.isValueExcluded ? 'textSecondary' : props.valueTone}
-                    style={props.isValueExcluded && styles.excluded}
-                  >
-                    {value}
-                  </AppText>
-                )}
-                {Boolean(caption) && <AppText variant="secondary">{caption}</AppText>}
-                {badge}
-              </View>
             )}
           </View>
-          {Boolean(props.footnote) && <AppText variant="secondary">{props.footnote}</AppText>}
+          {hasFigures && (
+            <View style={styles.figures}>
+              {Boolean(value) && (
+                <AppText
+                  variant="amount"
+                  tone={props.isValueExcluded ? 'textSecondary' : props.valueTone}
+                  style={props.isValueExcluded && styles.excluded}
+                >
+                  {value}
+                </AppText>
+              )}
+              {Boolean(caption) && <AppText variant="secondary">{caption}</AppText>}
+              {badge}
+            </View>
+          )}
         </View>
+        {Boolean(props.footnote) && <AppText variant="secondary">{props.footnote}</AppText>}
       </View>
       {accessory ?? (onPress && !hasFigures && <Icon name="chevron-forward" size={16} />)}
     </>
@@ -110,10 +108,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  body: { flex: 1 },
   // The figures move under the texts when they would leave them less than `flexBasis`.
-  body: {
-    flex: 1,
+  columns: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

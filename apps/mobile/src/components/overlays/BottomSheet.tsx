@@ -85,7 +85,7 @@ function SheetPanel({ title, footer, sizing = 'fit', onClose, children }: Bottom
           {children}
         </ScrollView>
       )}
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
     </Animated.View>
   );
 }
@@ -140,4 +140,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs, paddingLeft: GUTTER },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
 }));
