@@ -1,5 +1,5 @@
-import { groupAfterBackspace, groupNumberText, parseNumberText } from '@toshdaftar/domain';
-import { useRef, type ReactElement } from 'react';
+import { groupNumberText, parseNumberText } from '@toshdaftar/domain';
+import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,29 +7,13 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { IconButton } from '../basics/IconButton';
 import { TextField, type TextFieldProps } from './TextField';
+import { useDigitGrouping } from './useDigitGrouping';
 
 /** Its form value is the typed text. `formatNumberInput` makes that text from a stored number. */
 export function NumberField<Values extends FieldValues, Fields>(
   props: TextFieldProps<Values, Fields>,
 ): ReactElement {
-  // The text alone cannot tell a deleted space from the same number pasted without it.
-  const isBackspace = useRef(false);
-  const formatText = (text: string, previousText: string): string => {
-    const groupedText = isBackspace.current ? groupAfterBackspace(text, previousText) : groupNumberText(text);
-    isBackspace.current = false;
-    return groupedText;
-  };
-
-  return (
-    <TextField
-      isNumeric
-      inputMode="decimal"
-      enterKeyHint="done"
-      formatText={formatText}
-      onKeyPress={({ nativeEvent }) => (isBackspace.current = nativeEvent.key === 'Backspace')}
-      {...props}
-    />
-  );
+  return <TextField isNumeric inputMode="decimal" enterKeyHint="done" {...useDigitGrouping()} {...props} />;
 }
 
 export function MoneyField<Values extends FieldValues, Fields>(

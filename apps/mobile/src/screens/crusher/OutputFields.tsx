@@ -1,4 +1,3 @@
-import { groupNumberText } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/forms/Field';
 import { InputBox } from '../../components/forms/InputBox';
 import { NumberField } from '../../components/forms/NumberField';
+import { useDigitGrouping } from '../../components/forms/useDigitGrouping';
 import { FieldRow } from '../../components/work/FieldRow';
 import { QuantityField } from '../../components/work/QuantityField';
 import { useChosenProduct, useMeasuredQuantity } from '../../components/work/useChosenProduct';
@@ -17,9 +17,11 @@ function TonnesField({ form }: { form: WorkForm }): ReactElement {
   const { t } = useTranslation();
   const { formatNumberInput, formatQuantity } = useFormatters();
   const { field, fieldState } = useController({ control: form.control, name: 'tonnes' });
+  const { formatText, onKeyPress } = useDigitGrouping();
   const countedTonnes = useMeasuredQuantity(form)?.tonnes;
   const calculatedTonnes = useMeasuredQuantity(form, { tonnes: null })?.tonnes;
   const calculatedText = formatNumberInput(calculatedTonnes);
+  const shownText = field.value ?? calculatedText;
   const label = t('terms.fields.tonnes');
   const hint =
     calculatedTonnes === undefined || calculatedTonnes === countedTonnes
@@ -35,9 +37,10 @@ function TonnesField({ form }: { form: WorkForm }): ReactElement {
         selectTextOnFocus
         label={label}
         placeholder={calculatedText}
-        value={field.value ?? calculatedText}
+        value={shownText}
         hasError={fieldState.invalid}
-        onChangeText={(text) => field.onChange(groupNumberText(text))}
+        onKeyPress={onKeyPress}
+        onChangeText={(text) => field.onChange(formatText(text, shownText))}
       />
     </Field>
   );
