@@ -263,6 +263,16 @@ describe('a division tab', () => {
     expect(screen.getByText('31.1 t')).toBeOnTheScreen();
   });
 
+  it('returns to the current month to show an entry added from an earlier one', async () => {
+    await openMarch('Quarry', { quarry: { create: true } });
+
+    await openNewEntry('Blasting');
+    await tap('W1');
+    await tap('Save');
+
+    expect(await screen.findByText('Today')).toBeOnTheScreen();
+  });
+
   it("shows an operator the crusher's whole month", async () => {
     await openMarch('Crusher', { crusher: { create: true } });
 

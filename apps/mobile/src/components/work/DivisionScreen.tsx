@@ -42,7 +42,7 @@ export function DivisionScreen(props: DivisionScreenProps): ReactElement {
   const { openNewEntryForm } = useOpenRecord();
   const { openSheet, sheetProps } = useSheet();
   const closedPeriodIds = useClosedPeriodIds();
-  const [month, setMonth] = useSelectedMonth();
+  const [month, setMonth, showCurrentMonth] = useSelectedMonth();
   const [filterKind, setFilterKind] = useState<EntryKind | null>(null);
 
   const kindOptions: KindOption[] = [
@@ -56,7 +56,8 @@ export function DivisionScreen(props: DivisionScreenProps): ReactElement {
   const clearFilter = (): void => setFilterKind(null);
 
   const openForm = (kind: EntryKind): void => {
-    // A filter on another kind would hide the new entry.
+    // An earlier month, or a filter on another kind, would hide the new entry.
+    showCurrentMonth();
     if (kind !== filterKind) clearFilter();
     openNewEntryForm(kind, division);
   };

@@ -21,10 +21,17 @@ export function EntryListScreen(): ReactElement {
   const { formatMonth } = useFormatters();
   const { openSheet, sheetProps } = useSheet();
   const visibleDivisions = getVisibleDivisions(useSession().member);
-  const [month, setMonth] = useSelectedMonth();
+  const [month, setMonth, showCurrentMonth] = useSelectedMonth();
   const [division, setDivision] = useState<Division>();
   const entriesQuery = useEntries({ ...getMonthRange(month), division });
-  const addEntry = useQuickEntryKinds().length > 0 ? openSheet : undefined;
+
+  const openNewEntrySheet = (): void => {
+    // An earlier month, or another division, would hide the new entry.
+    showCurrentMonth();
+    setDivision(undefined);
+    openSheet();
+  };
+  const addEntry = useQuickEntryKinds().length > 0 ? openNewEntrySheet : undefined;
 
   const divisionChips = visibleDivisions.length > 1 && (
     <ChipScroller>
