@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Toshdaftar API
-  version: 0.1.0
+  version: 1.0.0
   description: |
     Money and quantities are JSON numbers in whole units. Timestamps are ISO 8601 in UTC.
 
