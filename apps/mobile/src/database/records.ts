@@ -40,7 +40,7 @@ export interface SyncState<Target = AnyRecord> {
 
 export type WithSyncState<Target> = Target & SyncState<Target>;
 
-export const SYNCED_STATE: SyncState<never> = {
+const SYNCED_STATE: SyncState<never> = {
   syncStatus: 'synced',
   rejection: null,
   changeId: null,

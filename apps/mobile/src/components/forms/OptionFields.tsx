@@ -1,5 +1,5 @@
 import type { MasterEntity } from '@toshdaftar/domain';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -63,11 +63,17 @@ export function ShowAllChip({ label, isEmpty, creation, onPress }: ShowAllChipPr
   );
 }
 
-/** One of many options: the recent ones are chips, and "All" opens a searchable sheet. */
-export function RecentChipsField<Values extends FieldValues, Fields>(
-  props: OptionFieldProps<Values, Fields> & ChipSelection,
-): ReactElement {
-  const { name, label, hint, options, entity } = props;
+interface OptionChoice {
+  error: string | undefined;
+  openSheet: () => void;
+  sheetProps: ComponentProps<typeof OptionSheet>;
+}
+
+/** Connects a field to its sheet of options. */
+function useOptionChoice<Values extends FieldValues, Fields>(
+  props: OptionFieldProps<Values, Fields>,
+): OptionChoice {
+  const { label, options, entity } = props;
   const { value, error, selectValue } = useChoice(props);
   const { openSheet, sheetProps } = useSheet();
   const creation = useRecordCreation(
@@ -75,6 +81,20 @@ export function RecentChipsField<Values extends FieldValues, Fields>(
     options.map((option) => option.value),
     selectValue,
   );
+  return {
+    error,
+    openSheet,
+    sheetProps: { ...sheetProps, title: label, options, value, onChange: selectValue, creation },
+  };
+}
+
+/** One of many options: the recent ones are chips, and "All" opens a searchable sheet. */
+export function RecentChipsField<Values extends FieldValues, Fields>(
+  props: OptionFieldProps<Values, Fields> & ChipSelection,
+): ReactElement {
+  const { name, label, hint, options } = props;
+  const { error, openSheet, sheetProps } = useOptionChoice(props);
+  const { value, onChange, creation } = sheetProps;
 
   return (
     <Field name={name} label={label} hint={hint} error={error}>
@@ -84,19 +104,12 @@ export function RecentChipsField<Values extends FieldValues, Fields>(
             key={option.value}
             label={option.label}
             isSelected={option.value === value}
-            onPress={() => selectValue(option.value)}
+            onPress={() => onChange(option.value)}
           />
         ))}
         <ShowAllChip label={label} isEmpty={options.length === 0} creation={creation} onPress={openSheet} />
       </ChipGroup>
-      <OptionSheet
-        {...sheetProps}
-        title={label}
-        options={options}
-        value={value}
-        onChange={selectValue}
-        creation={creation}
-      />
+      <OptionSheet {...sheetProps} />
     </Field>
   );
 }
@@ -105,15 +118,9 @@ export function RecentChipsField<Values extends FieldValues, Fields>(
 export function LookupField<Values extends FieldValues, Fields>(
   props: OptionFieldProps<Values, Fields> & { icon: IconName; placeholder: string },
 ): ReactElement {
-  const { name, label, hint, options, entity, icon, placeholder } = props;
-  const { value, error, selectValue } = useChoice(props);
-  const { openSheet, sheetProps } = useSheet();
-  const creation = useRecordCreation(
-    entity,
-    options.map((option) => option.value),
-    selectValue,
-  );
-  const selectedOption = options.find((option) => option.value === value);
+  const { name, label, hint, options, icon, placeholder } = props;
+  const { error, openSheet, sheetProps } = useOptionChoice(props);
+  const selectedOption = options.find(({ value }) => value === sheetProps.value);
 
   return (
     <Field name={name} label={label} hint={hint} error={error}>
@@ -126,14 +133,7 @@ export function LookupField<Values extends FieldValues, Fields>(
         hasError={error !== undefined}
         onPress={openSheet}
       />
-      <OptionSheet
-        {...sheetProps}
-        title={label}
-        options={options}
-        value={value}
-        onChange={selectValue}
-        creation={creation}
-      />
+      <OptionSheet {...sheetProps} />
     </Field>
   );
 }

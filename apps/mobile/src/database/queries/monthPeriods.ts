@@ -3,6 +3,7 @@ import {
   DIVISIONS,
   getMonthRange,
   getPeriodId,
+  getReportedDivisions,
   type Division,
   type PeriodClose,
 } from '@toshdaftar/domain';
@@ -46,9 +47,10 @@ export async function listMonthPeriods(
     const { status, closedBy, closedAt } = storedPeriods.find((period) => period.id === id) ?? OPEN_STATE;
     return { id, division, month, status, closedBy, closedAt, entryCount: entryCounts[division] };
   });
+  const divisionsWithEntries = DIVISIONS.filter((division) => entryCounts[division] > 0);
+  const reportedDivisions = getReportedDivisions(enabledDivisions, divisionsWithEntries);
   return periods.filter(
-    ({ division, entryCount, status }) =>
-      enabledDivisions.includes(division) || entryCount > 0 || status === 'closed',
+    ({ division, status }) => reportedDivisions.includes(division) || status === 'closed',
   );
 }
 
