@@ -78,3 +78,29 @@ test('member without grants', async ({ phone, owner, capture }) => {
   await phone.signIn(await owner.addStaff({}, { name: 'Jasur Toshmatov' }));
   await capture('home-no-access');
 });
+
+test('ended sessions', async ({ phone, owner, capture, t }) => {
+  const staff = await owner.addStaff({});
+  const staffPath = `/staff/${staff.member.uid}`;
+  await phone.signIn(staff);
+  await owner.callApi('PATCH', staffPath, { password: staff.password });
+  await phone.restartApp();
+  await expect(phone.getByText(t('errors.invalid_token'))).toBeVisible();
+  await capture('sign-in-session-ended');
+
+  await phone.signIn(staff);
+  await owner.callApi('PATCH', staffPath, { active: false });
+  await phone.restartApp();
+  await expect(phone.getByText(t('errors.disabled'))).toBeVisible();
+  await capture('sign-in-disabled');
+});
+
+test('unreadable queue item', async ({ phone, emptyOwner, capture, t }) => {
+  await phone.page.evaluate(
+    (uid) => localStorage.setItem(`queue:${uid}:damaged`, '{'),
+    emptyOwner.member.uid,
+  );
+  await phone.signIn(emptyOwner);
+  await phone.openFromMore(t('queue.title'));
+  await capture('queue-unreadable');
+});
