@@ -86,3 +86,31 @@ describe('a fix of a worker', () => {
     ]);
   });
 });
+
+describe('a rate that the phone already shows', () => {
+  it('reaches the server after the earlier change to that rate is rejected and discarded', async () => {
+    const { phone, id } = await prepareRejectedEdits(
+      { rate: 120_000, effectiveFrom: '2026-03-01' },
+      { rate: 120_000, effectiveFrom: '2026-04-01' },
+    );
+
+    await phone.getSession().discardChange(phone.getQueue()[0].id);
+    await phone.sync();
+
+    expect(listServerRates(phone, id)).toEqual([
+      [null, 100_000],
+      ['2026-04-01', 120_000],
+    ]);
+  });
+
+  it('replaces a rate that another phone set in the meantime', async () => {
+    const { api, worker } = createQuarry();
+    const phone = await startSignedInPhone(api);
+    api.updateRecord('worker', worker.id, { rate: 150_000, effectiveFrom: '2026-04-10' });
+
+    await phone.updateRecord('worker', worker.id, { rate: 100_000, effectiveFrom: '2026-04-01' });
+    await phone.sync();
+
+    expect(listServerRates(phone, worker.id)).toEqual([[null, 100_000]]);
+  });
+});

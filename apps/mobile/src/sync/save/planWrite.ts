@@ -75,9 +75,11 @@ function planEdit(
   }
 
   const changedFields = listChangedFields(before, record);
-  if (changedFields.length === 0) return [];
-  if (!changedFields.includes('rateHistory'))
-    return [{ action: 'update', record, baseVersion, changedFields }];
+  // Stated terms are sent even if the phone shows them already, because the server's history may differ.
+  const statesPayTerms = write.entity === 'worker' && Boolean(write.changes.payBasis ?? write.changes.rate);
+  if (!statesPayTerms && !changedFields.includes('rateHistory')) {
+    return changedFields.length === 0 ? [] : [{ action: 'update', record, baseVersion, changedFields }];
+  }
 
   // Pay terms travel as a pair, so that a rate never lands on a basis that another phone has set.
   const payFields = [...new Set([...changedFields, ...PAY_TERM_FIELDS])];
