@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createPhone, returnToForeground, startSignedIn, tap } from '../support/renderApp';
 import { countRequests, createQuarry } from '../sync/fixtures';
@@ -6,6 +6,14 @@ import { countRequests, createQuarry } from '../sync/fixtures';
 /** A component that renders gives new props to the elements that it returns. */
 function listElements() {
   return screen.UNSAFE_root.findAll(() => true).map(({ type, props }) => ({ type, props }));
+}
+
+/** Also runs the timers of the last transition, whose end renders the tab bar. */
+async function visitEveryTab() {
+  jest.useFakeTimers();
+  for (const tab of ['Quarry', 'Crusher', 'Enterprise', 'More', 'Home']) await tap(tab);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  jest.useRealTimers();
 }
 
 async function syncAfterOneMinute(phone) {
@@ -21,7 +29,7 @@ it('renders only the time on Home again after a sync with no changes', async () 
   api.addRecord('entry', buildExpense());
   const phone = createPhone({ api });
   await startSignedIn(phone);
-  for (const tab of ['Quarry', 'Crusher', 'Enterprise', 'More', 'Home']) await tap(tab);
+  await visitEveryTab();
   await syncAfterOneMinute(phone);
   const oldProps = new Set(listElements().map(({ props }) => props));
 
