@@ -21,7 +21,7 @@ test('a record that leaves the phone while it is open', async ({ phone, emptyOwn
   await emptyOwner.addRecord('entry', {
     kind: 'expense',
     division: 'quarry',
-    category: 'fuel',
+    expenseCategory: 'fuel',
     accountId,
     amount: 750,
   });

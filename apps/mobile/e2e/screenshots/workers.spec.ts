@@ -42,6 +42,7 @@ test('workers, wages and attendance', async ({ phone, owner, capture, t }) => {
   await phone.fill(t('workers.search'), 'Юсуф');
   await capture('workers-list-search');
   await phone.fill(t('workers.search'), '');
+  await phone.getByRole('textbox', t('workers.search')).blur();
   await phone.tap(t('attendance.mark'));
   await phone.tap(t('terms.divisions.quarry'));
   await phone.tap(t('attendance.wholeDivision', { division: t('terms.divisions.quarry') }));

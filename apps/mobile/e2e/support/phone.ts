@@ -5,6 +5,8 @@ import { expect } from '@playwright/test';
 import { createInstance } from 'i18next';
 
 const LOCALES_DIRECTORY = path.resolve(__dirname, '../../src/i18n/locales');
+// A sheet is modal at once, but gets its dialog role only when it has faded in.
+const FRONT_LAYER = 'body:not(:has([aria-modal=true]:not([role=alertdialog]))), [role=dialog]';
 
 export function createTranslator(language) {
   const directory = path.join(LOCALES_DIRECTORY, language);
@@ -38,9 +40,7 @@ export async function openPhone(context, apiUrl, t) {
 
   /** Matches only on the front screen, or in the open sheet if there is one. */
   const locate = (query) =>
-    query(page.locator('body:not(:has([role=dialog])), [role=dialog]')).and(
-      page.locator(':not([aria-hidden=true] *):visible'),
-    );
+    query(page.locator(FRONT_LAYER)).and(page.locator(':not([aria-hidden=true] *):visible'));
   const getByRole = (role, name?) => locate((root) => root.getByRole(role, { name, exact: true }));
 
   const phone = {
