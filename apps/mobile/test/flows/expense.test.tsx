@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createI18n, LANGUAGE_OPTIONS } from '../../src/i18n/createI18n';
 import {
   createPhone,
   fill,
   findInput,
   listServerRecords,
+  openFromMore,
   openNewEntry,
   returnToForeground,
   setOnline,
@@ -41,13 +43,17 @@ describe('the expense form', () => {
     await waitFor(() => expect(listServerRecords(phone, 'entry')).toMatchObject([{ amount: 1250.5 }]));
   });
 
-  it('regroups the digits after a backspace', async () => {
-    await openExpenseForm();
-    await fill('Amount', '1234567');
+  it.each(LANGUAGE_OPTIONS)('regroups the digits after a backspace in $value', async (language) => {
+    const { t } = createI18n(language.value);
+    const label = t('terms.fields.amount');
+    await startSignedIn(createPhone());
+    await openFromMore(language.label);
+    for (const key of ['home.tab', 'home.newEntry', 'terms.kinds.expense']) await tap(t(key));
+    await fill(label, '1234567');
 
-    await fill('Amount', (await findInput('Amount')).props.value.slice(0, -1));
+    await fill(label, (await findInput(label)).props.value.slice(0, -1));
 
-    expect(await findInput('Amount')).toHaveDisplayValue('123 456');
+    expect(await findInput(label)).toHaveDisplayValue('123 456');
   });
 
   it('explains an amount with three decimals instead of guessing', async () => {
