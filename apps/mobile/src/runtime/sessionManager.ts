@@ -69,7 +69,7 @@ export function createSessionManager(dependencies: RuntimeDependencies): Session
     void session.sync();
   }
 
-  async function restore(): Promise<void> {
+  async function restoreSession(): Promise<void> {
     try {
       const storedSession = await loadSession(storage);
       if (!storedSession) store.dispatch(signedOut(null));
@@ -95,7 +95,7 @@ export function createSessionManager(dependencies: RuntimeDependencies): Session
   }
 
   return {
-    restore: () => runExclusively(restore),
+    restore: () => runExclusively(restoreSession),
     signIn,
     signOut: () =>
       runExclusively(async () => {

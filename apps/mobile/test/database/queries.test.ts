@@ -39,7 +39,7 @@ function readLedger(phone, filter, options = {}) {
   return readAllPages((cursor) => phone.read(listLedgerEntries, filter, cursor, { pageSize: 2, ...options }));
 }
 
-const pluck = (items, fieldName) => items.map((item) => item[fieldName]);
+const listFieldValues = (items, fieldName) => items.map((item) => item[fieldName]);
 
 describe('the list of entries', () => {
   it.each([
@@ -51,7 +51,7 @@ describe('the list of entries', () => {
   ])('pages through %j newest first', async (filter, expectedAmounts) => {
     const { phone } = await prepareCashBook();
 
-    expect(pluck(await readEntries(phone, filter), 'amount')).toEqual(expectedAmounts);
+    expect(listFieldValues(await readEntries(phone, filter), 'amount')).toEqual(expectedAmounts);
   });
 
   it('starts a day with its pending entries, even when the clock of the phone is slow', async () => {
@@ -64,7 +64,7 @@ describe('the list of entries', () => {
 
     await phone.createRecord('entry', buildExpense());
 
-    expect(pluck(await readEntries(phone, {}), 'syncStatus')).toEqual(['pending', 'synced']);
+    expect(listFieldValues(await readEntries(phone, {}), 'syncStatus')).toEqual(['pending', 'synced']);
   });
 });
 
@@ -77,7 +77,7 @@ describe('the entries of a ledger', () => {
   ])('have the running total of all entries under the filter %j', async (filter, expectedTotals) => {
     const { phone, cashFilter } = await prepareCashBook();
 
-    expect(pluck(await readLedger(phone, { ...cashFilter, ...filter }), 'runningTotal')).toEqual(
+    expect(listFieldValues(await readLedger(phone, { ...cashFilter, ...filter }), 'runningTotal')).toEqual(
       expectedTotals,
     );
   });
@@ -103,13 +103,13 @@ describe('the entries of a ledger', () => {
 
     const entries = await readLedger(phone, cashFilter, { hasEveryEntry: false });
 
-    expect(pluck(entries, 'runningTotal')).toEqual([null, null, null, null, null]);
+    expect(listFieldValues(entries, 'runningTotal')).toEqual([null, null, null, null, null]);
   });
 
   it('span all subjects when none is given', async () => {
     const { phone } = await prepareCashBook();
 
-    expect(pluck(await readLedger(phone, { ledger: 'expense' }), 'postingValue')).toEqual([
+    expect(listFieldValues(await readLedger(phone, { ledger: 'expense' }), 'postingValue')).toEqual([
       400_000, 30_000, 100,
     ]);
   });
@@ -130,7 +130,12 @@ it('sorts Cyrillic names whatever their case', async () => {
   for (const name of ['Яков', 'анвар', 'Ёқуб', 'Борис']) api.addRecord('customer', { name });
   const phone = await startSignedInPhone(api);
 
-  expect(pluck(await phone.read(listCustomers), 'name')).toEqual(['анвар', 'Борис', 'Ёқуб', 'Яков']);
+  expect(listFieldValues(await phone.read(listCustomers), 'name')).toEqual([
+    'анвар',
+    'Борис',
+    'Ёқуб',
+    'Яков',
+  ]);
 });
 
 it.each([`ООО "Тош", филиал'); DROP TABLE entries; --`, '007', '{"a":1}', 'Oʻktam 🚚 \\n'])(

@@ -42,7 +42,7 @@ export function createSimulatedPhone({ name, apiUrl, credentials, clock }) {
   storage.failAlways(killSwitch);
   replicaStorage.failAlways(killSwitch);
 
-  async function httpAdapter(config) {
+  async function sendRequest(config) {
     if (isKilled() || !network.isOnline()) throw new Error('Network Error');
     if (config.params?.since === 0) phone.firstPageRequestCount += 1;
     const forward = () => sendOverHttp({ ...config, proxy: false });
@@ -82,7 +82,7 @@ export function createSimulatedPhone({ name, apiUrl, credentials, clock }) {
       writeCountUntilKill = Infinity;
       phone.runtime = createAppRuntime({
         apiUrl,
-        httpAdapter,
+        httpAdapter: sendRequest,
         storage,
         replicaStorage,
         network,

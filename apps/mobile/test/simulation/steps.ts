@@ -47,7 +47,7 @@ async function actAsMember(phone, action) {
   }
 }
 
-function save(business, phone, buildWrites) {
+function saveAsMember(business, phone, buildWrites) {
   return actAsMember(phone, async () => {
     const writes = buildWrites(await phone.read(listChoosableRecords));
     const earlierItems = phone.getQueue();
@@ -75,13 +75,13 @@ function save(business, phone, buildWrites) {
 }
 
 function saveRandomWrite(business, phone, pick) {
-  return save(business, phone, (records) => [
+  return saveAsMember(business, phone, (records) => [
     pickWrite(pick, records, createMarker(business), phone.getMember()),
   ]);
 }
 
 function saveCustomerWithEntry(business, phone, pick) {
-  return save(business, phone, (records) => {
+  return saveAsMember(business, phone, (records) => {
     const member = phone.getMember();
     const customerWrite = pickCreate(pick, records, 'customer', createMarker(business), member);
     const newRecords = { ...records, customer: [customerWrite.input] };
@@ -94,7 +94,7 @@ async function editOneRecordTwiceOffline(business, phone, pick) {
   let record;
   phone.network.setOnline(false);
   for (let editIndex = 0; editIndex < 2; editIndex += 1) {
-    await save(business, phone, (records) => {
+    await saveAsMember(business, phone, (records) => {
       record ??= pick(records[entity]);
       return record ? [pickUpdate(pick, records, entity, createMarker(business), record)] : [];
     });
@@ -105,7 +105,7 @@ async function editOneEntryOnEveryPhone(business, _phone, pick) {
   let entryId;
   for (const phone of [...business.phones].reverse()) {
     phone.network.setOnline(false);
-    await save(business, phone, (records) => {
+    await saveAsMember(business, phone, (records) => {
       entryId ??= pick(records.entry)?.id;
       const entry = records.entry.find(({ id }) => id === entryId);
       if (!entry) return [];
@@ -127,7 +127,7 @@ async function syncDuringSlowCommit(business, _phone, pick) {
   const [ownerPhone, ...staffPhones] = business.phones;
   const staffPhone = pick(staffPhones);
   const saveCustomer = (phone, name) =>
-    save(business, phone, () => [
+    saveAsMember(business, phone, () => [
       { entity: 'customer', action: 'create', input: { id: randomUUID(), name } },
     ]);
 
@@ -142,12 +142,12 @@ async function syncDuringSlowCommit(business, _phone, pick) {
 async function resolveRejection(business, phone, pick) {
   const item = pick(phone.getQueue().filter(({ status }) => status === 'rejected'));
   if (!item) return;
-  const fix = () =>
-    save(business, phone, (records) => [
+  const fixItem = () =>
+    saveAsMember(business, phone, (records) => [
       pickUpdate(pick, records, item.entity, createMarker(business), item.record),
     ]);
-  const retry = () => phone.getSession().retryChange(item.id);
-  async function discard() {
+  const retryItem = () => phone.getSession().retryChange(item.id);
+  async function discardItem() {
     const items = [item, ...findDependents(phone.getQueue(), item.id)];
     try {
       await phone.getSession().discardChange(item.id);
@@ -160,7 +160,7 @@ async function resolveRejection(business, phone, pick) {
       );
     }
   }
-  await actAsMember(phone, pick([fix, fix, retry, discard]));
+  await actAsMember(phone, pick([fixItem, fixItem, retryItem, discardItem]));
 }
 
 function goOffline(_business, phone) {
@@ -199,7 +199,7 @@ function changeGrants({ ownerApi, staff }, _phone, pick) {
 
 async function changePriceLimit(business, _phone, pick) {
   const [ownerPhone] = business.phones;
-  await save(business, ownerPhone, ({ product: products }) =>
+  await saveAsMember(business, ownerPhone, ({ product: products }) =>
     products.map(({ id }) => {
       const changes = { name: createMarker(business), maxPrice: pick([46_000, 55_000, 60_000]) };
       return { entity: 'product', action: 'update', id, changes };

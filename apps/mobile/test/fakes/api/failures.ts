@@ -28,11 +28,11 @@ export function createDelayedResponse() {
   const answered = new Promise((resolve) => (markAnswered = resolve));
   const released = new Promise((resolve) => (release = resolve));
 
-  async function failure(forward) {
+  async function delayResponse(forward) {
     const response = await forward();
     markAnswered();
     await released;
     return response;
   }
-  return { failure, answered, release };
+  return { failure: delayResponse, answered, release };
 }

@@ -35,7 +35,7 @@ export function createFakeApi({ clock = createFakeClock(), business = {} } = {})
   const requests = [];
   let faults = [];
 
-  async function httpAdapter(config) {
+  async function sendRequest(config) {
     const request = parseRequest(config);
     requests.push(request);
     const fault = faults.find(({ pattern }) => pattern.test(request.line));
@@ -51,7 +51,7 @@ export function createFakeApi({ clock = createFakeClock(), business = {} } = {})
     ...createSeedingMethods(state),
     state,
     clock,
-    httpAdapter,
+    httpAdapter: sendRequest,
     /** Every request that left a phone, oldest first. `line` is like `POST /entries`. */
     requests,
     /** @param pattern A RegExp over the request's `line`. */
