@@ -1453,12 +1453,18 @@ components:
       type: object
       properties:
         language: { $ref: '#/components/schemas/Language' }
+    TelegramLineId:
+      type: string
+      enum: [heading, quarry, crusher, enterprise, total, cash_flow, sales, expenses]
     TelegramReportRequest:
       description: >-
-        `lineIndexes` is zero-based and defaults to every line.
+        Every line is sent unless one of `lineIds` and `lineIndexes` is set. Resend by `lineIds`: an id that the
+        report no longer has is skipped. `lineIndexes` is zero-based and counts the lines of the report as it is
+        now, so it shifts when a division enters or leaves the report.
       type: object
       properties:
         language: { $ref: '#/components/schemas/Language' }
+        lineIds: { type: array, uniqueItems: true, items: { $ref: '#/components/schemas/TelegramLineId' } }
         lineIndexes: { type: array, uniqueItems: true, items: { type: integer, minimum: 0 } }
     TelegramResult:
       type: object
@@ -1470,6 +1476,7 @@ components:
       allOf:
         - $ref: '#/components/schemas/TelegramResult'
         - type: object
-          required: [line]
+          required: [lineId, line]
           properties:
+            lineId: { $ref: '#/components/schemas/TelegramLineId' }
             line: { type: string, description: 'The text of the message.' }

@@ -6,25 +6,28 @@ const DELIVERY_TIMEOUT_MS = 45_000;
 const MESSAGE_TIMEOUT_MS = 10_000;
 const MIN_RETRY_DELAY_MS = 1000;
 
-export interface LineResult {
+export interface Message {
   line: string;
+}
+
+export interface Outcome {
   ok: boolean;
   reason?: string;
 }
 
-export interface Delivery {
-  results: LineResult[];
+export interface Delivery<Line extends Message> {
+  results: (Line & Outcome)[];
   /** Differs from the requested chat id if the group became a supergroup. */
   chatId: string;
 }
 
 /** Sends each line as one message, in order. A refused line does not stop the others. */
-export async function deliverLines(
+export async function deliverLines<Line extends Message>(
   client: TelegramClient,
   clock: Clock,
   requestedChatId: string,
-  lines: readonly string[],
-): Promise<Delivery> {
+  lines: readonly Line[],
+): Promise<Delivery<Line>> {
   const deadline = clock.now().getTime() + DELIVERY_TIMEOUT_MS;
   const getRemainingMs = (): number => deadline - clock.now().getTime();
   let chatId = requestedChatId;
@@ -53,10 +56,10 @@ export async function deliverLines(
     return deliverLine(text);
   }
 
-  const results: LineResult[] = [];
-  for (const line of lines) {
-    const result = await deliverLine(line);
-    results.push(result.ok ? { line, ok: true } : { line, ok: false, reason: result.reason });
+  const results: (Line & Outcome)[] = [];
+  for (const message of lines) {
+    const result = await deliverLine(message.line);
+    results.push(result.ok ? { ...message, ok: true } : { ...message, ok: false, reason: result.reason });
   }
   return { results, chatId };
 }

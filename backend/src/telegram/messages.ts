@@ -3,6 +3,7 @@ import {
   formatNumber,
   formatQuantity,
   sumMoney,
+  type Division,
   type Language,
   type MonthlyReport,
   type ReportFigures,
@@ -12,6 +13,14 @@ import { LABELS } from './labels';
 
 /** Keeps a message within Telegram's 4,096 characters, even with the longest product names. */
 const MAX_LISTED_PRODUCT_COUNT = 10;
+
+export type ReportLineId = 'heading' | Division | 'total' | 'cash_flow' | 'sales' | 'expenses';
+
+export interface ReportLine {
+  /** Unlike the line's index, it stays the same when a division enters or leaves the report. */
+  lineId: ReportLineId;
+  line: string;
+}
 
 function formatMonth(month: string, language: Language): string {
   return new Date(month).toLocaleDateString(language, { month: 'long', year: 'numeric', timeZone: 'UTC' });
@@ -68,20 +77,26 @@ function formatExpenseRows(report: MonthlyReport, language: Language): string[] 
   );
 }
 
-/** Each line is one message. An empty section is sent too, so a new entry does not shift `lineIndexes`. */
-export function formatReportLines(businessName: string, report: MonthlyReport, language: Language): string[] {
+/** Each line is one message. */
+export function formatReportLines(
+  businessName: string,
+  report: MonthlyReport,
+  language: Language,
+): ReportLine[] {
   const labels = LABELS[language];
-  const formatSection = (title: string, rows: string[]): string =>
-    `${title}\n${rows.join('\n') || labels.none}`;
+  const buildLine = (lineId: ReportLineId, title: string, rows: string[]): ReportLine => ({
+    lineId,
+    line: `${title}\n${rows.join('\n') || labels.none}`,
+  });
   return [
-    formatSection(businessName, [`${labels.monthlyReport}: ${formatMonth(report.month, language)}`]),
-    ...report.divisions.map((figures) =>
-      formatSection(labels.divisions[figures.division], formatFigureRows(figures, report, language)),
+    buildLine('heading', businessName, [`${labels.monthlyReport}: ${formatMonth(report.month, language)}`]),
+    ...report.divisions.map(({ division, ...figures }) =>
+      buildLine(division, labels.divisions[division], formatFigureRows(figures, report, language)),
     ),
-    formatSection(labels.total, formatFigureRows(report.totals, report, language)),
-    formatSection(labels.cashFlow, formatCashFlowRows(report, language)),
-    formatSection(labels.salesByProduct, formatSalesRows(report, language)),
-    formatSection(labels.expensesByCategory, formatExpenseRows(report, language)),
+    buildLine('total', labels.total, formatFigureRows(report.totals, report, language)),
+    buildLine('cash_flow', labels.cashFlow, formatCashFlowRows(report, language)),
+    buildLine('sales', labels.salesByProduct, formatSalesRows(report, language)),
+    buildLine('expenses', labels.expensesByCategory, formatExpenseRows(report, language)),
   ];
 }
 

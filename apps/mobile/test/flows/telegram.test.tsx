@@ -7,7 +7,6 @@ import {
   fill,
   openFromMore,
   openNewEntry,
-  returnToForeground,
   setOnline,
   startSignedIn,
   tap,
@@ -70,16 +69,28 @@ describe('sending the report to Telegram', () => {
     expect(bot.deliveredMessages).toHaveLength(7);
   });
 
-  it('discards the rejected lines once a division is switched off, which shifts their indexes', async () => {
+  it('resends the rejected line after an earlier line has left the report', async () => {
     bot.refusalsByTitle.set('Total', 'unreachable');
     await sendReport();
     await screen.findByText('rejected');
-    await tap('Close');
+
+    bot.refusalsByTitle.clear();
+    phone.api.updateBusiness({ divisions: ['quarry', 'enterprise'] });
+    await tap('Resend rejected lines');
+
+    await screen.findByText('The report is sent');
+    expect(listDeliveredTitles().slice(7)).toEqual(['Total']);
+  });
+
+  it('drops a rejected line that has left the report', async () => {
+    bot.refusalsByTitle.set('Crusher', 'unreachable');
+    await sendReport();
+    await screen.findByText('rejected');
 
     phone.api.updateBusiness({ divisions: ['quarry', 'enterprise'] });
-    await returnToForeground(phone);
+    await tap('Resend rejected lines');
 
-    expect(await screen.findByText('Send to Telegram')).toBeOnTheScreen();
+    expect(await screen.findByText('7 of 7 lines sent')).toBeOnTheScreen();
   });
 
   it('asks for the shown month in the language of the app, and waits 60 seconds', async () => {

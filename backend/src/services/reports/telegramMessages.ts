@@ -3,8 +3,13 @@ import { assertGrant, assertOwner, type Business, type Language, type Member } f
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { getBusinessState } from '../../repositories/businesses';
-import { deliverLines, type LineResult } from '../../telegram/delivery';
-import { formatReportLines, formatTestMessage } from '../../telegram/messages';
+import { deliverLines, type Message, type Outcome } from '../../telegram/delivery';
+import {
+  formatReportLines,
+  formatTestMessage,
+  type ReportLine,
+  type ReportLineId,
+} from '../../telegram/messages';
 import { runWrite } from '../writes/runWrite';
 import { getMonthlyReport } from './monthlyReport';
 
@@ -12,7 +17,9 @@ const DEFAULT_LANGUAGE: Language = 'en';
 
 export interface TelegramRequest {
   language?: Language;
-  /** Zero-based. Defaults to every line. */
+  /** An id that the report no longer has is skipped. */
+  lineIds?: ReportLineId[];
+  /** Zero-based, in the report as it is now. */
   lineIndexes?: number[];
 }
 
@@ -33,12 +40,12 @@ async function saveMigratedChatId(
   });
 }
 
-async function sendLines(
+async function sendLines<Line extends Message>(
   dependencies: Dependencies,
   member: Member,
   { telegramChatId }: Business,
-  lines: string[],
-): Promise<LineResult[]> {
+  lines: Line[],
+): Promise<(Line & Outcome)[]> {
   const { telegramClient, clock, logger } = dependencies;
   if (!telegramClient)
     throw new ApiError('telegram_not_configured', 'TELEGRAM_BOT_TOKEN is not set on the server');
@@ -56,7 +63,7 @@ async function sendLines(
   return results;
 }
 
-function getLine(lines: readonly string[], index: number): string {
+function getLine(lines: readonly ReportLine[], index: number): ReportLine {
   const line = lines[index];
   if (line === undefined) {
     throw new ApiError(
@@ -68,33 +75,36 @@ function getLine(lines: readonly string[], index: number): string {
   return line;
 }
 
+/** Returns every line unless the request names some. */
+function selectLines(lines: ReportLine[], { lineIds, lineIndexes }: TelegramRequest): ReportLine[] {
+  if (lineIds && lineIndexes)
+    throw new ApiError('validation_failed', 'lineIds and lineIndexes cannot both be set', 'lineIndexes');
+  if (lineIds) return lines.filter(({ lineId }) => lineIds.includes(lineId));
+  return lineIndexes?.map((index) => getLine(lines, index)) ?? lines;
+}
+
 export async function sendMonthlyReport(
   dependencies: Dependencies,
   member: Member,
   month: string,
-  { language = DEFAULT_LANGUAGE, lineIndexes }: TelegramRequest,
-): Promise<LineResult[]> {
+  request: TelegramRequest,
+): Promise<(ReportLine & Outcome)[]> {
   assertGrant(member, 'enterprise', 'export');
   const { business } = await getBusinessState(dependencies.database, member.businessId);
   const report = await getMonthlyReport(dependencies.database, member, month);
-  const lines = formatReportLines(business.name, report, language);
-  return sendLines(
-    dependencies,
-    member,
-    business,
-    lineIndexes?.map((index) => getLine(lines, index)) ?? lines,
-  );
+  const lines = formatReportLines(business.name, report, request.language ?? DEFAULT_LANGUAGE);
+  return sendLines(dependencies, member, business, selectLines(lines, request));
 }
 
 export async function sendTestMessage(
   dependencies: Dependencies,
   member: Member,
   { language = DEFAULT_LANGUAGE }: Pick<TelegramRequest, 'language'>,
-): Promise<Omit<LineResult, 'line'>> {
+): Promise<Outcome> {
   assertOwner(member);
   const { business } = await getBusinessState(dependencies.database, member.businessId);
   const results = await sendLines(dependencies, member, business, [
-    formatTestMessage(business.name, language),
+    { line: formatTestMessage(business.name, language) },
   ]);
   const failure = results.find(({ ok }) => !ok);
   return failure ? { ok: false, reason: failure.reason } : { ok: true };

@@ -11,6 +11,8 @@ import { useUpdateBusiness } from './useUpdateBusiness';
 
 export type TelegramLine = ApiSchemas['TelegramLineResult'];
 
+type LineId = TelegramLine['lineId'];
+
 export interface ReportDelivery {
   /** The latest result of each line. Empty until the report has been sent. */
   lines: TelegramLine[];
@@ -38,6 +40,13 @@ export function useTelegramTest(): UseMutationResult<ApiSchemas['TelegramResult'
   });
 }
 
+/** A rejected line without a new result is no longer in the report, and is dropped. */
+function mergeResentLines(lines: TelegramLine[], resentLines: TelegramLine[]): TelegramLine[] {
+  return lines.flatMap((line) =>
+    line.ok ? line : resentLines.filter(({ lineId }) => lineId === line.lineId),
+  );
+}
+
 /** Has the server send the report of `month`, and keeps the result of each line. */
 export function useReportDelivery(month: string): ReportDelivery {
   const api = useApi();
@@ -47,23 +56,18 @@ export function useReportDelivery(month: string): ReportDelivery {
   const isBusy = useRef(false);
 
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (lineIndexes: number[] | undefined) =>
-      api.sendMonthlyReport(month, { language, lineIndexes }),
-    onSuccess: (results, lineIndexes) =>
-      setLines((previousLines) =>
-        lineIndexes
-          ? previousLines.map((line, index) => results[lineIndexes.indexOf(index)] ?? line)
-          : results,
-      ),
+    mutationFn: (lineIds: LineId[] | undefined) => api.sendMonthlyReport(month, { language, lineIds }),
+    onSuccess: (results, lineIds) =>
+      setLines((previousLines) => (lineIds ? mergeResentLines(previousLines, results) : results)),
     onSettled: () => {
       isBusy.current = false;
     },
   });
 
-  const sendLines = (lineIndexes?: number[]): void => {
+  const sendLines = (lineIds?: LineId[]): void => {
     if (isBusy.current) return;
     isBusy.current = true;
-    mutate(lineIndexes);
+    mutate(lineIds);
   };
 
   return {
@@ -74,7 +78,7 @@ export function useReportDelivery(month: string): ReportDelivery {
       setLines([]);
       sendLines();
     },
-    resendRejectedLines: () => sendLines(lines.flatMap(({ ok }, index) => (ok ? [] : index))),
+    resendRejectedLines: () => sendLines(lines.filter(({ ok }) => !ok).map(({ lineId }) => lineId)),
   };
 }
 

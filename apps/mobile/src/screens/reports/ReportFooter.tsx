@@ -6,7 +6,6 @@ import { AppText } from '../../components/basics/AppText';
 import { Button } from '../../components/basics/Button';
 import { ButtonRow } from '../../components/basics/ButtonRow';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
-import { useSession } from '../../hooks/data/useSession';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { SendReportButton } from '../telegram/SendReportButton';
 
@@ -14,7 +13,6 @@ export function ReportFooter({ month }: { month: string }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { isOnline } = useSyncStatus();
-  const { divisions } = useSession().business;
   return (
     <ScreenFooter>
       <ButtonRow>
@@ -24,8 +22,8 @@ export function ReportFooter({ month }: { month: string }): ReactElement {
           label={t('reports.exportCsv')}
           onPress={() => navigate('Export', { dataset: 'report', month })}
         />
-        {/* Lines are resent by index, so the key discards the results of a report with other lines. */}
-        <SendReportButton key={[month, ...divisions].join()} month={month} />
+        {/* The key discards the results of another month. */}
+        <SendReportButton key={month} month={month} />
       </ButtonRow>
       {!isOnline && (
         <AppText variant="secondary" align="center">

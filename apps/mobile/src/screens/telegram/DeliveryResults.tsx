@@ -30,9 +30,9 @@ export function DeliveryLines({ lines }: { lines: readonly TelegramLine[] }): Re
   const rejectedBadge = <Badge icon="alert-circle-outline" tone="negative" label={t('queue.rejected')} />;
   return (
     <RowGroup>
-      {lines.map(({ line, ok, reason }, index) => (
+      {lines.map(({ lineId, line, ok, reason }) => (
         <ListRow
-          key={index}
+          key={lineId}
           title={line.split('\n')[0] ?? line}
           subtitle={ok ? undefined : describeRefusal(reason, t).cause}
           lineCount={2}

@@ -2,15 +2,7 @@ import { assertGrant, assertOwner } from '@toshdaftar/domain';
 
 import { FakeApiError } from './responses';
 
-const SECTION_TITLES = [
-  'Quarry',
-  'Crusher',
-  'Enterprise',
-  'Total',
-  'Cash flow',
-  'Sales by product',
-  'Expenses by category',
-];
+const DIVISION_TITLES = { quarry: 'Quarry', crusher: 'Crusher', enterprise: 'Enterprise' };
 
 /** Gives the fake server a bot. Without one, it answers as a server that has no bot token. */
 export function addTelegramBot(api) {
@@ -32,14 +24,26 @@ function sendMessage({ telegramBot, business }, title) {
   return { ok: true };
 }
 
+function listReportLines({ business }) {
+  return [
+    { lineId: 'heading', title: business.name },
+    ...business.divisions.map((division) => ({ lineId: division, title: DIVISION_TITLES[division] })),
+    { lineId: 'total', title: 'Total' },
+    { lineId: 'cash_flow', title: 'Cash flow' },
+    { lineId: 'sales', title: 'Sales by product' },
+    { lineId: 'expenses', title: 'Expenses by category' },
+  ];
+}
+
 function sendReport({ state, member, params, body }) {
   assertGrant(member, 'enterprise', 'export');
-  const titles = [state.business.name, ...SECTION_TITLES];
-  const requestedTitles = body.lineIndexes?.map((index) => titles[index]) ?? titles;
-  return requestedTitles.map((title) => ({
-    line: `${title}\n${params.month}`,
-    ...sendMessage(state, title),
-  }));
+  return listReportLines(state)
+    .filter(({ lineId }) => body.lineIds?.includes(lineId) ?? true)
+    .map(({ lineId, title }) => ({
+      lineId,
+      line: `${title}\n${params.month}`,
+      ...sendMessage(state, title),
+    }));
 }
 
 function sendTestMessage({ state, member }) {
