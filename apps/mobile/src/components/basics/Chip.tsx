@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles, GUTTER, RADII, SIZES, SPACING } from '../../theme';
@@ -39,9 +39,26 @@ export function Chip(props: ChipProps): ReactElement {
   );
 }
 
+interface ChipGroupProps extends PropsWithChildren {
+  /** Wraps together with the last of `children`, so that it is never alone on a line. */
+  trailingChip?: ReactElement;
+}
+
 /** Chips that wrap onto further lines. */
-export function ChipGroup({ children }: PropsWithChildren): ReactElement {
-  return <View style={useStyles().group}>{children}</View>;
+export function ChipGroup({ children, trailingChip }: ChipGroupProps): ReactElement {
+  const styles = useStyles();
+  if (!trailingChip) return <View style={styles.group}>{children}</View>;
+
+  const chips = Children.toArray(children);
+  return (
+    <View style={styles.group}>
+      {chips.slice(0, -1)}
+      <View style={styles.pair}>
+        {chips.length > 0 && <View style={styles.shrinking}>{chips.at(-1)}</View>}
+        {trailingChip}
+      </View>
+    </View>
+  );
 }
 
 /** One line of chips that scrolls from edge to edge of the screen. */
@@ -76,6 +93,8 @@ const useStyles = createThemedStyles((colors) => ({
   wide: { maxWidth: '100%' },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1 },
+  pair: { maxWidth: '100%', flexDirection: 'row', gap: SPACING.sm },
+  shrinking: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   scroller: { flexGrow: 0, marginHorizontal: -GUTTER },
   scrollerContent: { gap: SPACING.sm, paddingHorizontal: GUTTER },

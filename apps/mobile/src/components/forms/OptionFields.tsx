@@ -98,7 +98,11 @@ export function RecentChipsField<Values extends FieldValues, Fields>(
 
   return (
     <Field name={name} label={label} hint={hint} error={error}>
-      <ChipGroup>
+      <ChipGroup
+        trailingChip={
+          <ShowAllChip label={label} isEmpty={options.length === 0} creation={creation} onPress={openSheet} />
+        }
+      >
         {getChipOptions(props, value).map((option) => (
           <Chip
             key={option.value}
@@ -107,7 +111,6 @@ export function RecentChipsField<Values extends FieldValues, Fields>(
             onPress={() => onChange(option.value)}
           />
         ))}
-        <ShowAllChip label={label} isEmpty={options.length === 0} creation={creation} onPress={openSheet} />
       </ChipGroup>
       <OptionSheet {...sheetProps} />
     </Field>
