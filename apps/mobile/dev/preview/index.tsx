@@ -7,11 +7,12 @@ import { sqliteReplicaStorage } from '../../src/platform/replicaStorage';
 import type { AppServices } from '../../src/platform/services';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeNetworkMonitor } from './fakeNetworkMonitor';
+import { createFaultyReplicaStorage } from './faultyReplicaStorage';
 
 const services: AppServices = {
   apiUrl: new URLSearchParams(location.search).get('apiUrl') ?? `http://${location.hostname}:4000`,
   storage: AsyncStorage,
-  replicaStorage: sqliteReplicaStorage,
+  replicaStorage: createFaultyReplicaStorage(sqliteReplicaStorage),
   network: createFakeNetworkMonitor(),
   appState: appStateMonitor,
   clock: { now: () => new Date() },

@@ -61,6 +61,24 @@ test('expense and payment forms', async ({ phone, owner, capture, t }) => {
   await capture('payment-form');
 });
 
+test('deleted entry', async ({ phone, emptyOwner, capture, t }) => {
+  const account = await emptyOwner.addRecord('account', { name: 'Kassa', type: 'cash' });
+  const expense = await emptyOwner.addRecord('entry', {
+    kind: 'expense',
+    division: 'quarry',
+    expenseCategory: 'fuel',
+    accountId: account.id,
+    amount: 200_000,
+  });
+  await emptyOwner.callApi('DELETE', `/entries/${expense.id}`);
+
+  await phone.signIn(emptyOwner);
+  await phone.openFromMore(t('more.changeLog'));
+  await phone.getRow(t('terms.kinds.expense')).first().click();
+  await expect(phone.getByText(t('records.deletedNotice'))).toBeVisible();
+  await capture('entry-detail-deleted');
+});
+
 test('closed period', async ({ phone, emptyOwner, capture, t }) => {
   const account = await emptyOwner.addRecord('account', {
     name: 'Kassa',

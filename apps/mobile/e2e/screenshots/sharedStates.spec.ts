@@ -39,3 +39,32 @@ test('a record that leaves the phone while it is open', async ({ phone, emptyOwn
   await expect(phone.getByText(t('common.missingTitle'))).toBeVisible();
   await capture('state-missing');
 });
+
+test('a failed read of the local database', async ({ phone, owner, capture, t }) => {
+  async function captureError(name) {
+    await expect(phone.getByText(t('common.loadFailed')).first()).toBeVisible();
+    await capture(name);
+  }
+
+  await phone.signIn(owner);
+  const saleRow = phone.getRow(t('terms.onCredit')).first();
+  await expect(saleRow).toBeVisible();
+  await phone.setReadFault(true);
+
+  await saleRow.click();
+  await captureError('state-read-error-detail');
+  await phone.goBack();
+  await phone.openNewEntry('expense');
+  await captureError('state-read-error-form');
+  await phone.goBack();
+  await phone.openTab(t('terms.divisions.quarry'));
+  await captureError('state-read-error-tab');
+  await phone.openTab(t('terms.divisions.enterprise'));
+  await captureError('state-read-error-enterprise');
+  await phone.openFromMore(t('home.allEntries'));
+  await captureError('state-read-error-list');
+
+  await phone.setReadFault(false);
+  await phone.tap(t('common.retry'));
+  await expect(saleRow).toBeVisible();
+});

@@ -81,16 +81,19 @@ test('member without grants', async ({ phone, owner, capture }) => {
 
 test('ended sessions', async ({ phone, owner, capture, t }) => {
   const staff = await owner.addStaff({});
-  const staffPath = `/staff/${staff.member.uid}`;
+  async function changeAccountWhileOffline(changes) {
+    await phone.setAirplaneMode(true);
+    await owner.callApi('PATCH', `/staff/${staff.member.uid}`, changes);
+    await phone.setAirplaneMode(false);
+  }
+
   await phone.signIn(staff);
-  await owner.callApi('PATCH', staffPath, { password: staff.password });
-  await phone.restartApp();
+  await changeAccountWhileOffline({ password: staff.password });
   await expect(phone.getByText(t('errors.invalid_token'))).toBeVisible();
   await capture('sign-in-session-ended');
 
   await phone.signIn(staff);
-  await owner.callApi('PATCH', staffPath, { active: false });
-  await phone.restartApp();
+  await changeAccountWhileOffline({ active: false });
   await expect(phone.getByText(t('errors.disabled'))).toBeVisible();
   await capture('sign-in-disabled');
 });

@@ -93,6 +93,9 @@ export async function openPhone(context, apiUrl, t) {
         dispatchEvent(new Event(value ? 'offline' : 'online'));
       }, isEnabled);
     },
+    /** Makes every read of the local database fail, or succeed again. */
+    setReadFault: (isEnabled) =>
+      page.evaluate((value) => sessionStorage.setItem('hasReadFault', String(value)), isEnabled),
     restartApp: () => page.reload(),
     /** Runs `action` and returns what it handed to the share sheet. */
     async captureSharedFile(action) {
