@@ -128,6 +128,17 @@ describe('the attendance form', () => {
     await waitForFigure('Unpaid', '1 500 000 UZS');
     expect(screen.queryByText('No days marked')).toBeNull();
   });
+
+  it('is not offered for a closed month without days', async () => {
+    const { phone } = createQuarry();
+    phone.api.closePeriod('quarry_2026-04');
+    await openWorkerList(phone);
+
+    await tap('Guard');
+
+    await screen.findByText(/^No days were marked/);
+    expect(screen.queryByText('Mark days')).toBeNull();
+  });
 });
 
 describe('a worker’s calendar', () => {
@@ -138,6 +149,12 @@ describe('a worker’s calendar', () => {
     await tap('10 April');
 
     await waitForServerEntries(phone, [{ division: 'quarry', date: '2026-04-10', workerIds: [guardId] }]);
+  });
+
+  it('does not explain the lock in a month without a locked day', async () => {
+    await openGuardCalendar(createQuarry().phone);
+
+    expect(screen.getByText('Tap a day to mark or unmark it.')).toBeOnTheScreen();
   });
 
   it('marks every day of a quick series of taps', async () => {

@@ -38,6 +38,17 @@ describe('the Enterprise tab', () => {
     expect(screen.queryByLabelText(/^New (entry|transfer)$/)).toBeNull();
   });
 
+  it('has no transfer button while there is only one account', async () => {
+    const phone = createPhone();
+    phone.api.addRecord('account', { type: 'cash' });
+    await startSignedIn(phone);
+
+    await tap('Enterprise');
+
+    await screen.findByText('1 account');
+    expect(screen.queryByLabelText('New transfer')).toBeNull();
+  });
+
   it('adds the first bank account from its empty tile', async () => {
     const phone = createPhone();
     phone.api.addRecord('account', { type: 'cash' });
@@ -157,6 +168,17 @@ describe('the money entry forms', () => {
     await tap('New transfer');
 
     await tap('Swap the accounts');
+    await fill('Amount', '6350001');
+
+    expect(await screen.findByText(/This leaves −1 UZS in “Cash”/)).toBeOnTheScreen();
+  });
+
+  it('warn when a wage payment takes the account below zero', async () => {
+    await openEnterprise();
+    await tap('Cash desk');
+    await tap('Money out');
+    await tap('Wages or an advance');
+
     await fill('Amount', '6350001');
 
     expect(await screen.findByText(/This leaves −1 UZS in “Cash”/)).toBeOnTheScreen();

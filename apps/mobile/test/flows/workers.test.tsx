@@ -110,7 +110,7 @@ describe('the worker form', () => {
 
     await changeRateFromMarch('200000', '3 March');
 
-    await waitForFigure('Advance', 'Earned in all350 000');
+    await waitForFigure('Advance', 'Total earned350 000');
   });
 
   it('moves the start of the current rate to an earlier date', async () => {

@@ -48,11 +48,16 @@ export function AttendanceCalendar({ worker, month, onMonthChange }: WorkerMonth
   const division = pickedDivision ?? defaultDivision;
   const workEntries = query.data ?? [];
   const workedDates = [...new Set(workEntries.map(({ date }) => date))];
+  const lockedDates = listOtherWork(workEntries).map(({ date }) => date);
   const toggleDay = useDayToggle(worker, workEntries, division);
   const canUnmark = UNMARK_GRANTS.some((grant) => getGrantedDivisions(member, grant).length > 0);
   const canCorrect = !worker.deleted && (division !== undefined || canUnmark);
   const { fromDate } = getMonthRange(month);
   const isClosed = division !== undefined && isDateClosed(closedPeriodIds, division, fromDate);
+  const hints = [
+    canCorrect && !isClosed && t('attendance.calendarHint'),
+    lockedDates.length > 0 && t('attendance.lockHint'),
+  ].filter(Boolean);
 
   return (
     <>
@@ -61,13 +66,10 @@ export function AttendanceCalendar({ worker, month, onMonthChange }: WorkerMonth
           month={month}
           onMonthChange={onMonthChange}
           selectedDates={workedDates}
-          lockedDates={listOtherWork(workEntries).map(({ date }) => date)}
+          lockedDates={lockedDates}
           onDayPress={canCorrect && query.isSuccess ? toggleDay : undefined}
         />
-        <AppText variant="secondary">
-          {canCorrect && !isClosed && `${t('attendance.calendarHint')} `}
-          {t('attendance.lockHint')}
-        </AppText>
+        {hints.length > 0 && <AppText variant="secondary">{hints.join(' ')}</AppText>}
       </Card>
       {isClosed && (
         <ClosedPeriodNotice division={division} date={fromDate} message={t('attendance.closedMessage')} />

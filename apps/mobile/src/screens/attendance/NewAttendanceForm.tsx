@@ -91,9 +91,11 @@ export function NewAttendanceForm({
       )}
       <Stack gap="sm">
         <DateRangePicker range={range} onChange={setRange} maxDayCount={MAX_ATTENDANCE_DAY_COUNT} />
-        <AppText variant="secondary">
-          {t('attendance.rangeHint', { dayCount: MAX_ATTENDANCE_DAY_COUNT })}
-        </AppText>
+        {dates.length > 1 && (
+          <AppText variant="secondary">
+            {t('attendance.rangeHint', { dayCount: MAX_ATTENDANCE_DAY_COUNT })}
+          </AppText>
+        )}
       </Stack>
       {divisionOptions.length > 1 && (
         <ChipsField

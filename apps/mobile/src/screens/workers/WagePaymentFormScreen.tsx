@@ -30,6 +30,7 @@ import { usePayslip } from '../../hooks/data/useDocuments';
 import { useToday } from '../../hooks/data/useToday';
 import { useWorkers } from '../../hooks/data/useWorkers';
 import type { ScreenProps } from '../../navigation/types';
+import { OverdraftNotice } from '../enterprise/OverdraftNotice';
 
 interface WagePaymentValues extends EntryFormValues {
   workerId: string | null;
@@ -121,7 +122,8 @@ function WagePaymentForm({
     (values) => parseWagePayment(values, today),
   );
   const { control } = form;
-  const payslip = usePayslip(useWatch({ control, name: 'workerId' }), getMonth(today)).data;
+  const [workerId, accountId] = useWatch({ control, name: ['workerId', 'accountId'] });
+  const payslip = usePayslip(workerId, getMonth(today)).data;
 
   return (
     <EntryFormScreen
@@ -140,6 +142,7 @@ function WagePaymentForm({
         />
         {!entry && payslip && <AmountSuggestions form={form} payslip={payslip} />}
       </Stack>
+      <OverdraftNotice control={control} name="amount" accountId={accountId} entryId={data.id} />
       <AccountField control={control} name="accountId" label={t('entries.paidFrom')} />
     </EntryFormScreen>
   );

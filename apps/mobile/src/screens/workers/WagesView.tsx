@@ -39,7 +39,8 @@ function WorkRow({ entry, lines }: { entry: ListedEntry; lines: readonly WageLin
   return (
     <EntryRow
       entry={entry}
-      title={t(`terms.kinds.${entry.kind}`)}
+      // The reason of a rejection replaces the subtitle, which has the date.
+      title={joinDetails([t(`terms.kinds.${entry.kind}`), entry.rejection && formatShortDate(entry.date)])}
       subtitle={joinDetails([
         formatShortDate(entry.date),
         sharedTotal

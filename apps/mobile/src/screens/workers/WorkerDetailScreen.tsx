@@ -120,13 +120,12 @@ function WorkerDetail({
 }): ReactElement {
   const context = useTextContext();
   const [month, setMonth] = useSelectedMonth(initialMonth);
-  const divisionName = context.t(
-    worker.divisionId ? `terms.divisions.${worker.divisionId}` : 'terms.noDivision',
-  );
+  const divisionName = worker.divisionId && context.t(`terms.divisions.${worker.divisionId}`);
+  const rateText = hasPayTerms(worker) && describeRate(worker, context);
   return (
     <Screen
       title={worker.name}
-      subtitle={joinDetails([divisionName, hasPayTerms(worker) && describeRate(worker, context)])}
+      subtitle={joinDetails([divisionName, rateText]) || context.t('terms.noDivision')}
       actions={<RecordMenu entity="worker" record={worker} name={worker.name} />}
     >
       <WorkerViews worker={worker} month={month} onMonthChange={setMonth} />
