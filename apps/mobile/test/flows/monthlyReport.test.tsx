@@ -154,6 +154,15 @@ describe('a figure of the report', () => {
     expect(await screen.findByText('80 t')).toBeOnTheScreen();
   });
 
+  it('names only the product in the rows of a month’s extraction', async () => {
+    await openWorkedMonth();
+    await tap('Quarry');
+
+    await tap('Extraction');
+
+    expect(await screen.findByRole('button', { name: /80.t/ })).toHaveTextContent(/^\W*Sand/);
+  });
+
   it('opens the accounts of the closing balance', async () => {
     await openWorkedMonth();
 

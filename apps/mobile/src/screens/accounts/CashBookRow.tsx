@@ -75,5 +75,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADII.card - 1,
     backgroundColor: colors.surfaceRaised,
   },
-  figure: { flexGrow: 1, minWidth: 88 },
+  // Equal widths keep the columns of all days aligned. A longer figure widens its own.
+  figure: { minWidth: '31%' },
 }));

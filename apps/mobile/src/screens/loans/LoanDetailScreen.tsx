@@ -84,11 +84,13 @@ function LoanDetail({ loan }: { loan: LoanWithSummary }): ReactElement {
           </>
         }
         emptyState={
-          <EmptyState
-            icon="receipt-outline"
-            title={t('loans.noEntriesTitle')}
-            message={t('loans.noEntriesMessage')}
-          />
+          isCounted && (
+            <EmptyState
+              icon="receipt-outline"
+              title={t('loans.noEntriesTitle')}
+              message={t('loans.noEntriesMessage')}
+            />
+          )
         }
       />
       {canAddEntry && (

@@ -10,19 +10,22 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { SkeletonCard } from '../../components/states/Skeleton';
 import type { ListedEntry } from '../../hooks/data/useEntries';
 import { useLedgerEntries } from '../../hooks/data/useLedgerEntries';
+import { useRecordNames } from '../../hooks/data/useRecordNames';
 import { useReportFigure } from '../../hooks/data/useReportDetails';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
 import { EmptyFigure } from './ReportStates';
 import { useFigureSubtitle } from './useReportSubtitle';
 
-/** Shows tonnes whatever the entry's unit, so that the rows add up to the total. */
+/** Shows tonnes whatever the entry's unit, so that the rows add up to the total. The kind is the screen's title. */
 function TonnesRow({ entry }: { entry: ListedEntry }): ReactElement {
   const { formatQuantity } = useFormatters();
-  const { qty, unit, tonnes } = entry;
+  const names = useRecordNames();
+  const { productId, qty, unit, tonnes } = entry;
   return (
     <EntryRow
       entry={entry}
+      title={names[productId ?? ''] ?? ''}
       value={formatQuantity(tonnes ?? 0, 't')}
       caption={qty !== null && unit !== null && unit !== 't' ? formatQuantity(qty, unit) : undefined}
     />

@@ -57,7 +57,7 @@ function MonthColumn({ point, scale, onPress }: ColumnProps & { onPress?: () => 
     income: formatMoney(point.income),
     costs: formatMoney(point.costs),
   });
-  const labelledSeries = point.income === 0 && point.costs === 0 ? [] : SERIES;
+  const labelledSeries = SERIES.filter(({ field }) => point[field] > 0);
 
   const content = (
     <>
