@@ -7,6 +7,9 @@ import { useAnnouncement } from '../basics/useAnnouncement';
 /** The mounted fields of a form by name, so that the form can scroll to its first error. */
 export const FieldViewsContext = createContext<Map<string, View> | null>(null);
 
+/** Scrolls the form to its last field. */
+export const ScrollToEndContext = createContext<(() => void) | undefined>(undefined);
+
 interface FieldFrameProps extends PropsWithChildren {
   name: string;
   label?: string;

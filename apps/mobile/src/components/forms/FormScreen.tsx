@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,10 +27,13 @@ import type { ScreenHeaderProps } from '../layout/ScreenHeader';
 import { useToast } from '../overlays/ToastProvider';
 import { Notice } from '../states/Notice';
 import { OfflineNotice } from '../states/OfflineNotice';
-import { FieldViewsContext } from './Field';
+import { FieldViewsContext, ScrollToEndContext } from './Field';
 import type { AppForm } from './useAppForm';
 import { useFormSubmission, type SubmitFields } from './useFormSubmission';
 import { useLeaveGuard } from './useLeaveGuard';
+
+/** The scroll view follows the caret. This leaves room under it for the rest of the input and its error. */
+const CARET_CLEARANCE = 56;
 
 export interface FormScreenProps<Values extends FieldValues, Fields>
   extends ScreenHeaderProps, PropsWithChildren {
@@ -72,6 +82,8 @@ export function FormScreen<Values extends FieldValues, Fields>(
   const [footerHeight, setFooterHeight] = useState(0);
   const isUnavailable = needsServer && !isOnline;
 
+  const scrollToEnd = useCallback(() => scrollView.current?.scrollToEnd({ animated: false }), []);
+
   const scrollToFirstField = async (fieldNames: string[]): Promise<void> => {
     const container = fieldContainer.current;
     if (!container) return;
@@ -97,11 +109,13 @@ export function FormScreen<Values extends FieldValues, Fields>(
     <Screen {...headerProps}>
       <KeyboardAwareScrollView
         ref={scrollView}
-        bottomOffset={footerHeight + SPACING.xl}
+        bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >
         <View ref={fieldContainer} collapsable={false} style={styles.fields}>
-          <FieldViewsContext value={fieldViews}>{children}</FieldViewsContext>
+          <FieldViewsContext value={fieldViews}>
+            <ScrollToEndContext value={scrollToEnd}>{children}</ScrollToEndContext>
+          </FieldViewsContext>
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
