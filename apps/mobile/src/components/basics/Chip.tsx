@@ -1,7 +1,8 @@
-import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { Children, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createThemedStyles, GUTTER, RADII, SIZES, SPACING } from '../../theme';
+import { createThemedStyles, GUTTER, RADII, SIZES, SPACING, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -13,13 +14,14 @@ interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
   icon?: IconName;
+  trailingIcon?: IconName;
   /** A label with an amount wraps instead of being truncated. */
   hasAmount?: boolean;
   'aria-label'?: string;
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const { label, onPress, role = 'radio', isSelected = false, icon, hasAmount } = props;
+  const { label, onPress, role = 'radio', isSelected = false, icon, trailingIcon, hasAmount } = props;
   const styles = useStyles();
   const tone = isSelected ? 'onAccent' : 'textPrimary';
   const shownIcon = role === 'checkbox' && isSelected ? 'checkmark' : icon;
@@ -35,6 +37,7 @@ export function Chip(props: ChipProps): ReactElement {
       <AppText variant="control" tone={tone} numberOfLines={hasAmount ? undefined : 1} style={styles.label}>
         {label}
       </AppText>
+      {trailingIcon && <Icon name={trailingIcon} tone={tone} size={16} />}
     </Touchable>
   );
 }
@@ -61,19 +64,45 @@ export function ChipGroup({ children, trailingChip }: ChipGroupProps): ReactElem
   );
 }
 
-/** One line of chips that scrolls from edge to edge of the screen. */
-export function ChipScroller({ children }: PropsWithChildren): ReactElement {
+interface ChipScrollerProps extends PropsWithChildren {
+  /** The colour behind the chips. */
+  background?: 'background' | 'barBackground';
+}
+
+/** One line of chips that scrolls from edge to edge of the screen. An arrow shows that more follow. */
+export function ChipScroller({ children, background = 'background' }: ChipScrollerProps): ReactElement {
   const styles = useStyles();
+  const color = useColors()[background];
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const hasHiddenChips = contentWidth - GUTTER > scrollOffset + viewportWidth;
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {children}
-    </ScrollView>
+    <View style={styles.scroller}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={50}
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
+        contentContainerStyle={styles.scrollerContent}
+      >
+        {children}
+      </ScrollView>
+      {hasHiddenChips && (
+        <LinearGradient
+          colors={[`${color}00`, color]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 0.6, y: 0 }}
+          style={styles.scrollHint}
+        >
+          <Icon name="chevron-forward" size={16} />
+        </LinearGradient>
+      )}
+    </View>
   );
 }
 
@@ -96,6 +125,17 @@ const useStyles = createThemedStyles((colors) => ({
   pair: { maxWidth: '100%', flexDirection: 'row', gap: SPACING.sm },
   shrinking: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  scroller: { flexGrow: 0, marginHorizontal: -GUTTER },
+  scroller: { marginHorizontal: -GUTTER },
+  scrollHint: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: 40,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 2,
+    pointerEvents: 'none',
+  },
   scrollerContent: { gap: SPACING.sm, paddingHorizontal: GUTTER },
 }));

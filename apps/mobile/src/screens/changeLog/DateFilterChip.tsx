@@ -96,7 +96,7 @@ export function DateFilterChip({ value, onChange }: DateFilterProps): ReactEleme
         title={label}
         footer={<Button label={applyLabel} isDisabled={!draftRange} onPress={() => applyRange(draftRange)} />}
       >
-        <ChipScroller>
+        <ChipScroller background="barBackground">
           {quickRanges.map((option) => (
             <Chip
               key={option.label}

@@ -15,7 +15,7 @@ export function FilterChip({ label, selectedLabel, onPress }: FilterChipProps): 
   return (
     <Chip
       role="button"
-      icon="chevron-down"
+      trailingIcon="chevron-down"
       label={selectedLabel ?? label}
       aria-label={`${label}: ${selectedLabel ?? t('common.all')}`}
       isSelected={selectedLabel !== undefined}
