@@ -24,4 +24,8 @@ describe.each(['dark', 'light'])('the %s theme', (scheme) => {
 
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
   });
+
+  it('gives a destructive button at least 4.5:1', () => {
+    expect(calculateContrast(colors.negative, colors.negativeSurface)).toBeGreaterThanOrEqual(4.5);
+  });
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { createThemedStyles, getTint, RADII, SIZES, SPACING, useColors, type Tone } from '../../theme';
+import { createThemedStyles, RADII, SIZES, SPACING, useColors, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surfaceRaised },
-  destructive: { backgroundColor: getTint(colors.negative) },
+  destructive: { backgroundColor: colors.negativeSurface },
   link: { minHeight: SIZES.touchTarget, alignSelf: 'flex-start', paddingHorizontal: 0 },
   disabled: { backgroundColor: colors.surfaceRaised, opacity: 0.6 },
 }));

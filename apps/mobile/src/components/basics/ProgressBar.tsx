@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, RADII, useColors } from '../../theme';
+import { createThemedStyles, getTint, RADII, useColors } from '../../theme';
 
 interface ProgressBarProps {
   /** Read by screen readers. */
@@ -31,6 +31,11 @@ export function ProgressBar({ label, ratio, color = 'accent' }: ProgressBarProps
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.surfaceRaised, overflow: 'hidden' },
+  track: {
+    height: 6,
+    borderRadius: RADII.pill,
+    backgroundColor: getTint(colors.textPrimary),
+    overflow: 'hidden',
+  },
   fill: { height: '100%', borderRadius: RADII.pill },
 }));
