@@ -5,6 +5,9 @@ import { createThemedStyles, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+/** Above this, the three language names no longer fit a card at 360 points. */
+const MAX_LABEL_SCALE = 1.3;
+
 export interface Option<Value = string> {
   value: Value;
   label: string;
@@ -32,7 +35,12 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             onPress={() => props.onChange(value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <AppText variant="control" tone={isSelected ? 'onAccent' : 'textPrimary'} align="center">
+            <AppText
+              variant="control"
+              tone={isSelected ? 'onAccent' : 'textPrimary'}
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
               {label}
             </AppText>
           </Touchable>

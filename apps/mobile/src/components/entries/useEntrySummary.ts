@@ -49,7 +49,7 @@ function summarizeEntry(entry: Entry, context: SummaryContext): EntrySummary {
     case 'sale':
       return {
         title: getName(entry.customerId) || t('terms.walkInBuyer'),
-        subtitle: joinDetails([productName, quantity]),
+        subtitle: joinDetails([quantity, productName]),
         ...(entry.accountId === null
           ? { value: formatAmount(entry.amount), caption: t('terms.onCredit') }
           : { value: formatSignedAmount(entry.amount), valueTone: 'positive' }),

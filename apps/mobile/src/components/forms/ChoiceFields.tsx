@@ -35,7 +35,7 @@ export function useChoice<Values extends FieldValues, Fields, Value>({
   return { value: field.value, error: fieldState.error?.message, selectValue };
 }
 
-/** One of two or three short options. */
+/** One of a few options that are short enough to share a line. */
 export function SegmentField<Values extends FieldValues, Fields, Value extends string>(
   props: ChoiceFieldProps<Values, Fields, Value>,
 ): ReactElement {

@@ -124,7 +124,7 @@ export function SelectBox(props: SelectBoxProps): ReactElement {
         {value ?? placeholder}
       </AppText>
       {caption === undefined ? (
-        <Icon name="chevron-down" size={16} />
+        <Icon name={isDisabled ? 'lock-closed-outline' : 'chevron-down'} size={16} />
       ) : (
         <AppText variant="secondary">{caption}</AppText>
       )}

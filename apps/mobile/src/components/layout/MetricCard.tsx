@@ -37,7 +37,11 @@ export function MetricCard({
         </AppText>
       </View>
       <Figure variant="metric" tone={valueTone} value={value} />
-      {caption !== undefined && <AppText variant="secondary">{caption}</AppText>}
+      {caption !== undefined && (
+        <AppText variant="secondary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          {caption}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -17,10 +17,10 @@ export interface DetailRowProps {
 export function DetailRow({ label, value, tone, onPress }: DetailRowProps): ReactElement {
   const texts = (
     <View style={styles.texts}>
-      <AppText tone="textSecondary" style={styles.text}>
+      <AppText tone="textSecondary" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="strong" tone={tone} style={styles.text}>
+      <AppText variant="strong" tone={tone} style={styles.value}>
         {value}
       </AppText>
     </View>
@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: SPACING.lg,
   },
-  text: { flexShrink: 1 },
+  label: { flexShrink: 1 },
+  value: { flexShrink: 1, marginLeft: 'auto' },
 });

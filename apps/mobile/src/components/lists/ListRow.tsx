@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
   },
-  texts: { flexGrow: 1, flexBasis: 88 },
+  texts: { flexGrow: 1, flexBasis: 110 },
   figures: { alignItems: 'flex-end' },
   excluded: { textDecorationLine: 'line-through' },
 });

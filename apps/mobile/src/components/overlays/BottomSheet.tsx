@@ -18,6 +18,8 @@ import { useSheetKeyboard } from './useSheetKeyboard';
 
 const ENTRY_OFFSET = 120;
 const CLOSE_DRAG_DISTANCE = 80;
+/** Keeps the title near the size of a screen's own. */
+const MAX_TITLE_SCALE = 1.1;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -72,7 +74,13 @@ function SheetPanel({ title, footer, sizing = 'fit', onClose, children }: Bottom
       <View {...dragResponder.panHandlers}>
         <View style={styles.handle} />
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -139,6 +147,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inputBorder,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs, paddingLeft: GUTTER },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -59,6 +59,7 @@ function OptionList({ options, value, onChange, creation, onClose }: OptionListP
               role="radio"
               title={option.label}
               subtitle={option.caption}
+              lineCount={2}
               icon={option.icon}
               tone={option.tone}
               isChecked={option.value === value}

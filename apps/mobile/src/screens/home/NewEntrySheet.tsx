@@ -33,6 +33,7 @@ export function NewEntrySheet(sheetProps: SheetProps): ReactElement {
   const navigation = useNavigation();
   // Read before the sheet opens: rows that arrived later would move the tiles under the user's finger.
   const repeatableSales = useRepeatableSales();
+  const unpairedKind = kinds.length % 2 === 1 ? kinds.at(-1) : undefined;
 
   const selectKind = (kind: QuickEntryKind): void => {
     sheetProps.onClose();
@@ -48,13 +49,19 @@ export function NewEntrySheet(sheetProps: SheetProps): ReactElement {
     <BottomSheet {...sheetProps} title={t('home.newEntry')}>
       <View style={styles.grid}>
         {kinds.map((kind) => (
-          <Card key={kind} onPress={() => selectKind(kind)} style={styles.tile}>
+          <Card
+            key={kind}
+            onPress={() => selectKind(kind)}
+            style={[styles.tile, kind === unpairedKind && styles.wideTile]}
+          >
             <IconTile {...ENTRY_KIND_ICONS[kind]} />
             <View>
               <AppText variant="strong" maxFontSizeMultiplier={MAX_NAME_SCALE}>
                 {t(`terms.kinds.${kind}`)}
               </AppText>
-              <AppText variant="secondary">{t(`home.entryHints.${kind}`)}</AppText>
+              <AppText variant="secondary" maxFontSizeMultiplier={MAX_NAME_SCALE}>
+                {t(`home.entryHints.${kind}`)}
+              </AppText>
             </View>
           </Card>
         ))}
@@ -67,4 +74,5 @@ export function NewEntrySheet(sheetProps: SheetProps): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: { flexGrow: 1, flexBasis: '40%', gap: SPACING.sm },
+  wideTile: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { ChipsField } from '../../components/forms/ChoiceFields';
+import { SegmentField } from '../../components/forms/ChoiceFields';
 import type { FieldProps } from '../../components/forms/useAppForm';
 import { useSession } from '../../hooks/data/useSession';
 
@@ -11,5 +11,5 @@ export function CurrencyField<Values extends FieldValues, Fields>(
   props: FieldProps<Values, Fields>,
 ): ReactElement {
   const currencies = new Set([...REGIONAL_CURRENCIES, useSession().business.currency]);
-  return <ChipsField {...props} options={[...currencies].map((code) => ({ value: code, label: code }))} />;
+  return <SegmentField {...props} options={[...currencies].map((code) => ({ value: code, label: code }))} />;
 }
