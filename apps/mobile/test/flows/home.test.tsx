@@ -78,6 +78,15 @@ describe('Home', () => {
     expect(screen.queryByText('Add a worker')).toBeNull();
   });
 
+  it('says that a finished checklist is complete', async () => {
+    const phone = createPhone();
+    phone.api.addWorkedMonth();
+
+    await startSignedIn(phone);
+
+    expect(await screen.findByText('You are all set')).toBeOnTheScreen();
+  });
+
   it('hides a dismissed checklist', async () => {
     const phone = createPhone();
     await startSignedIn(phone);
@@ -86,6 +95,37 @@ describe('Home', () => {
 
     await waitFor(() => expect(screen.queryByText('Get started')).toBeNull());
     expect(phone.api.state.business.onboardingDismissed).toBe(true);
+  });
+});
+
+describe('a tab that cannot read the local database', () => {
+  async function openUnreadableTab() {
+    const phone = createPhone();
+    await startSignedIn(phone);
+    await screen.findByText('No entries today');
+    phone.replicaStorage.failAlways(/SELECT/);
+    await tap('Quarry');
+    await screen.findAllByText('Could not load this');
+    return phone;
+  }
+
+  it('shows the error once', async () => {
+    await openUnreadableTab();
+
+    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+
+    expect(screen.getAllByText('Could not load this')).toHaveLength(1);
+  });
+
+  it('restores its totals and its list with one Retry', async () => {
+    const phone = await openUnreadableTab();
+    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+    phone.replicaStorage.clearFailures();
+
+    await tap('Retry');
+
+    expect(await screen.findByText('Sold')).toBeOnTheScreen();
+    expect(screen.getByText('No entries in this month')).toBeOnTheScreen();
   });
 });
 

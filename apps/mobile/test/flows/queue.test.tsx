@@ -77,7 +77,7 @@ describe('the queue', () => {
 
     await tap('1 entry needs attention');
 
-    expect(await screen.findByText(/Once the owner reopens the period/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Once the period is reopened/)).toBeOnTheScreen();
   });
 
   it('lets a member who may only create fix their rejected entry', async () => {

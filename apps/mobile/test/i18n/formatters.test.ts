@@ -9,7 +9,7 @@ function buildFormatters(language) {
 describe('formatters', () => {
   it.each([
     ['en', '5 March'],
-    ['ru', '5 марта'],
+    ['ru', '5\u00a0марта'],
     ['uz', '5-mart'],
   ])('write a day and month in %s', (language, expectedText) => {
     expect(buildFormatters(language).formatDayMonth('2026-03-05')).toBe(expectedText);

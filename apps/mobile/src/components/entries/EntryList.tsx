@@ -44,7 +44,8 @@ export function EntryList<Item extends ListedEntry>(props: EntryListProps<Item>)
       sections={sections}
       getKey={({ id }) => id}
       renderRow={renderRow ?? ((entry) => <EntryRow entry={entry} />)}
-      header={header}
+      // The header's own queries usually fail too, and would repeat the error. They run again when it returns.
+      header={query.error ? null : header}
       placeholder={<QueryContent query={query}>{() => emptyState}</QueryContent>}
       footer={query.hasNextPage ? <SkeletonRows rowCount={2} /> : query.isSuccess && footer}
       onEndReached={() => loadNextPage(query)}

@@ -31,9 +31,11 @@ export function FirstSyncScreen(): ReactElement | null {
         <AppText variant="heading" align="center">
           {t('auth.firstSyncTitle')}
         </AppText>
-        <AppText variant="metric" tone="accentText" align="center">
-          {formatCount(recordCount, 'entries')}
-        </AppText>
+        {recordCount > 0 && (
+          <AppText variant="metric" tone="accentText" align="center">
+            {formatCount(recordCount, 'entries')}
+          </AppText>
+        )}
         <AppText variant="secondary" align="center">
           {t('auth.firstSyncMessage')}
         </AppText>

@@ -26,13 +26,22 @@ interface EntryProps {
   entry: ListedEntry;
 }
 
-function MainFigure({ entry: { amount, qty, unit } }: EntryProps): ReactElement | null {
+function MainFigure({ entry }: EntryProps): ReactElement | null {
+  const { amount, qty, unit } = entry;
   const { t } = useTranslation();
   const { formatAmount, formatQuantity, currencyLabel } = useFormatters();
+  const tone = entry.isCounted && !entry.deleted ? 'accentText' : 'textSecondary';
   if (amount > 0)
-    return <SummaryCard label={t('terms.fields.amount')} value={formatAmount(amount)} unit={currencyLabel} />;
+    return (
+      <SummaryCard
+        label={t('terms.fields.amount')}
+        value={formatAmount(amount)}
+        unit={currencyLabel}
+        tone={tone}
+      />
+    );
   if (qty === null || unit === null) return null;
-  return <SummaryCard label={t('terms.fields.quantity')} value={formatQuantity(qty, unit)} />;
+  return <SummaryCard label={t('terms.fields.quantity')} value={formatQuantity(qty, unit)} tone={tone} />;
 }
 
 function EntryLinks({ entry }: EntryProps): ReactElement {

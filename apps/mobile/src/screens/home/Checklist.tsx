@@ -65,6 +65,7 @@ export function Checklist({ onAddEntry }: { onAddEntry: () => void }): ReactElem
   if (!records) return null;
 
   const doneTasks = TASKS.filter((task) => records[task].length > 0);
+  const isComplete = doneTasks.length === TASKS.length;
   const progressText = t('home.checklist.progress', { doneCount: doneTasks.length, taskCount: TASKS.length });
   const dismissChecklist = (): Promise<void> =>
     runAction({ run: () => updateBusiness.mutateAsync({ onboardingDismissed: true }) });
@@ -75,7 +76,7 @@ export function Checklist({ onAddEntry }: { onAddEntry: () => void }): ReactElem
         <View style={styles.titleRow}>
           <View style={styles.grow}>
             <AppText role="heading" variant="heading">
-              {t('home.checklist.title')}
+              {t(isComplete ? 'home.checklist.completeTitle' : 'home.checklist.title')}
             </AppText>
             <AppText variant="secondary">{progressText}</AppText>
           </View>
@@ -83,7 +84,7 @@ export function Checklist({ onAddEntry }: { onAddEntry: () => void }): ReactElem
         </View>
         <ProgressBar label={progressText} ratio={doneTasks.length / TASKS.length} />
       </View>
-      {doneTasks.length < TASKS.length &&
+      {!isComplete &&
         TASKS.map((task) => (
           <TaskRow
             key={task}

@@ -66,7 +66,7 @@ export function usePeriodClosing(): PeriodClosing {
     const confirmation = {
       title: t('periods.closeCurrentTitle'),
       message: t('periods.closeCurrentMessage', periodName),
-      confirmLabel: t('periods.close'),
+      confirmLabel: t('more.closePeriod'),
     };
     return runAction({
       confirmation: month === currentMonth ? confirmation : undefined,
