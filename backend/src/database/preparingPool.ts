@@ -21,8 +21,13 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
+      // pg's own promise keeps each result alive until a full garbage collection, which would add about
+      // 100 MB to the peak of a first sync. Its callback does not.
       const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({ name: getStatementName(text), text, values });
+        new Promise((resolve, reject) => {
+          const statement = { name: getStatementName(text), text, values };
+          client.query(statement, (error, result) => (error ? reject(error) : resolve(result)));
+        });
       // The other overload of `query` takes a cursor, and the dialect is configured without one.
       return { query, release: (shouldDestroy) => client.release(shouldDestroy) } as PostgresPoolClient;
     },
