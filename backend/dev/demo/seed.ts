@@ -15,8 +15,9 @@ import {
 } from '@toshdaftar/domain';
 
 import { runInTransaction } from '../../src/database/transactions';
+import { runRead } from '../../src/database/reads';
 import type { CoreDependencies } from '../../src/dependencies';
-import { listSubjectTotals } from '../../src/repositories/allTimeTotals';
+import { readSubjectTotals } from '../../src/repositories/allTimeTotals';
 import { findCredentials } from '../../src/repositories/credentials';
 import { updateBusiness } from '../../src/services/business';
 import { createEntry, deleteEntry, updateEntry } from '../../src/services/entries/entryWrites';
@@ -130,7 +131,10 @@ async function seedDemo(dependencies: CoreDependencies): Promise<void> {
   await setUpBusiness(setClock(dependencies, fromDate), members.owner, fromDate);
 
   for (const [dayIndex, date] of listDates({ fromDate, toDate: today }).entries()) {
-    const totals = await listSubjectTotals(dependencies.database, members.owner.businessId, PLANNING_LEDGERS);
+    const totals = await runRead(
+      dependencies.database,
+      readSubjectTotals(members.owner.businessId, PLANNING_LEDGERS),
+    );
     const getTotal = createTotalLookup(totals);
     await seedDay(dependencies, members, {
       date,

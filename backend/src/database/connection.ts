@@ -4,18 +4,13 @@ import type { Logger } from 'pino';
 
 import { createPreparingPool } from './preparingPool';
 import type { Tables } from './tables';
+import { parseTimestamp } from './timestamps';
 
 /** A connection pool, or a transaction on one of its connections. */
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
-
-/** Returns ISO 8601 in UTC with the microseconds that a `Date` would drop. */
-function parseTimestamp(text: string): string {
-  const fraction = /\.(\d+)/.exec(text)?.[1] ?? '';
-  return `${new Date(text).toISOString().slice(0, 19)}.${fraction.padEnd(6, '0')}Z`;
-}
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);

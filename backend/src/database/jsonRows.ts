@@ -6,11 +6,19 @@ import type { Tables } from './tables';
 
 type Row<TableName extends keyof Tables> = Insertable<Tables[TableName]>;
 
+const columnsByField = new Map<string, string>();
+
+function getColumnName(field: string): string {
+  const column = columnsByField.get(field) ?? field.replace(/[A-Z]/g, '_$&').toLowerCase();
+  columnsByField.set(field, column);
+  return column;
+}
+
 /** All `rows` have the fields of the first one. */
 function listColumns(rows: readonly object[]): { field: string; column: string }[] {
   return Object.keys(rows[0] ?? {})
     .sort()
-    .map((field) => ({ field, column: field.replace(/[A-Z]/g, '_$&').toLowerCase() }));
+    .map((field) => ({ field, column: getColumnName(field) }));
 }
 
 /** Builds a FROM item that has the columns of the table and the values of `rows`. */
@@ -25,11 +33,12 @@ export function buildRowSource<TableName extends keyof Tables>(
   return sql`json_populate_recordset(null::${sql.table(tableName)}, ${JSON.stringify(jsonRows)})`;
 }
 
-/** `rows` holds at least one row. */
+/** With no rows, the statement does nothing. */
 export function buildInsert<TableName extends keyof Tables>(
   tableName: TableName,
   rows: readonly Row<TableName>[],
 ): RawBuilder<unknown> {
+  if (rows.length === 0) return sql`select`;
   const columnNames = listColumns(rows).map(({ column }) => column);
   const columnList = sql.raw(columnNames.join(', '));
   return sql`

@@ -76,3 +76,12 @@ export interface Tables {
   periods: PeriodClose;
   logItems: LogItemRow;
 }
+
+type SnakeCase<Name extends string> = Name extends `${infer First}${infer Rest}`
+  ? `${First extends Lowercase<First> ? First : `_${Lowercase<First>}`}${SnakeCase<Rest>}`
+  : Name;
+
+/** A row with PostgreSQL's own column names. */
+export type UnmappedRow<TableName extends keyof Tables> = {
+  [Field in keyof Tables[TableName] & string as SnakeCase<Field>]: Tables[TableName][Field];
+};

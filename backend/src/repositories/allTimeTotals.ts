@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../database/connection';
 import { buildRowSource } from '../database/jsonRows';
+import { createRead, type Read } from '../database/reads';
 
 export interface LedgerSubject {
   ledger: Ledger;
@@ -41,21 +42,17 @@ export async function recalculateAllTimeTotals(
   return rows;
 }
 
-/** Returns each subject's total over `divisions`. A subject that never had a posting is absent. */
-export function listSubjectTotals(
-  database: Database,
+/** Reads each subject's total over `divisions`. A subject that never had a posting is absent. */
+export function readSubjectTotals(
   businessId: string,
   ledgers: readonly Ledger[],
   divisions: readonly Division[] = DIVISIONS,
-): Promise<SubjectTotal[]> {
-  return database
-    .selectFrom('allTimeTotals')
-    .select(({ fn }) => ['ledger', 'subjectId', fn.sum<number>('total').as('total')])
-    .where('businessId', '=', businessId)
-    .where('ledger', 'in', ledgers)
-    .where('division', 'in', divisions)
-    .groupBy(['ledger', 'subjectId'])
-    .orderBy('ledger')
-    .orderBy('subjectId')
-    .execute();
+): Read<SubjectTotal[]> {
+  const query = sql<SubjectTotal>`
+    select ledger, subject_id, sum(total) as total from all_time_totals
+    where business_id = ${businessId} and ledger in (${sql.join(ledgers)}) and division in (${sql.join(divisions)})
+    group by ledger, subject_id
+    order by ledger, subject_id
+  `;
+  return createRead(query, (rows) => rows);
 }

@@ -1,3 +1,3 @@
-export function convertNullable(value: number | null, convert: (value: number) => number): number | null {
+export function convertNullable<Value>(value: Value | null, convert: (value: Value) => Value): Value | null {
   return value === null ? null : convert(value);
 }

@@ -6,55 +6,54 @@ import {
   toHundredths,
   toThousandths,
   type CheckedEntry,
-  type DateRange,
   type Division,
   type Entry,
   type PeriodKey,
-  type WorkEntry,
 } from '@toshdaftar/domain';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Database } from '../database/connection';
 import { buildInsert, buildReplacements } from '../database/jsonRows';
-import type { Tables } from '../database/tables';
+import { createRead, type Read } from '../database/reads';
+import type { Tables, UnmappedRow } from '../database/tables';
 import { convertNullable } from './convertNullable';
 import { isInVersionRange, type VersionRange } from './versions';
 
 /** Names every field, because rest and spread on so wide a row would take a quarter of a sync page's time. */
-function toEntry(row: Tables['entries']): Entry {
+function toEntry(row: UnmappedRow<'entries'>): Entry {
   return {
     id: row.id,
-    businessId: row.businessId,
+    businessId: row.business_id,
     division: row.division,
     kind: row.kind,
     date: row.date,
-    productId: row.productId,
-    qty: convertNullable(row.qtyThousandths, fromThousandths),
+    productId: row.product_id,
+    qty: convertNullable(row.qty_thousandths, fromThousandths),
     unit: row.unit,
-    stockUnit: row.stockUnit,
-    bagKg: convertNullable(row.bagKgThousandths, fromThousandths),
-    density: convertNullable(row.densityThousandths, fromThousandths),
+    stockUnit: row.stock_unit,
+    bagKg: convertNullable(row.bag_kg_thousandths, fromThousandths),
+    density: convertNullable(row.density_thousandths, fromThousandths),
     bags: row.bags,
-    tonnes: convertNullable(row.tonnesThousandths, fromThousandths),
+    tonnes: convertNullable(row.tonnes_thousandths, fromThousandths),
     trips: row.trips,
-    price: convertNullable(row.priceHundredths, fromHundredths),
-    priceOverride: row.priceOverride,
-    amount: fromHundredths(row.amountHundredths),
-    accountId: row.accountId,
-    toAccountId: row.toAccountId,
-    customerId: row.customerId,
-    workerIds: row.workerIds,
-    loanId: row.loanId,
-    inputProductId: row.inputProductId,
-    inputQty: convertNullable(row.inputQtyThousandths, fromThousandths),
-    expenseCategory: row.expenseCategory,
-    vehiclePlate: row.vehiclePlate,
+    price: convertNullable(row.price_hundredths, fromHundredths),
+    priceOverride: row.price_override,
+    amount: fromHundredths(row.amount_hundredths),
+    accountId: row.account_id,
+    toAccountId: row.to_account_id,
+    customerId: row.customer_id,
+    workerIds: row.worker_ids,
+    loanId: row.loan_id,
+    inputProductId: row.input_product_id,
+    inputQty: convertNullable(row.input_qty_thousandths, fromThousandths),
+    expenseCategory: row.expense_category,
+    vehiclePlate: row.vehicle_plate,
     reason: row.reason,
     note: row.note,
-    negativeStock: row.negativeStock,
-    createdBy: row.createdBy,
-    createdAt: row.createdAt,
-    updatedAt: row.updatedAt,
+    negativeStock: row.negative_stock,
+    createdBy: row.created_by,
+    createdAt: row.created_at,
+    updatedAt: row.updated_at,
     deleted: row.deleted,
     version: row.version,
   };
@@ -74,18 +73,30 @@ function toEntryRow(entry: Entry): Tables['entries'] {
   };
 }
 
+/** Bypasses the camel-case plugin, whose copy of each wide row would take a fifth of a sync page's time. */
+async function selectEntries(
+  database: Database,
+  businessId: string,
+  condition: Expression<SqlBool>,
+): Promise<Entry[]> {
+  const { rows } = await sql<UnmappedRow<'entries'>>`
+    select * from entries where business_id = ${businessId} and ${condition} order by version
+  `.execute(database.withoutPlugins());
+  return rows.map(toEntry);
+}
+
 export async function findEntry(
   database: Database,
   businessId: string,
   id: string,
 ): Promise<Entry | undefined> {
-  const row = await database
-    .selectFrom('entries')
-    .selectAll()
-    .where('businessId', '=', businessId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return row && toEntry(row);
+  const [entry] = await selectEntries(database, businessId, sql`id = ${id}`);
+  return entry;
+}
+
+export function readEntryExistence(businessId: string, id: string): Read<boolean> {
+  const query = sql`select from entries where business_id = ${businessId} and id = ${id}`;
+  return createRead(query, (rows) => rows.length > 0);
 }
 
 export async function upsertEntries(database: Database, entries: readonly Entry[]): Promise<void> {
@@ -95,46 +106,17 @@ export async function upsertEntries(database: Database, entries: readonly Entry[
   `.execute(database);
 }
 
-export async function listChangedEntries(
+export function listChangedEntries(
   database: Database,
   businessId: string,
   divisions: readonly Division[],
   range: VersionRange,
 ): Promise<Entry[]> {
-  const rows = await database
-    .selectFrom('entries')
-    .selectAll()
-    .where('businessId', '=', businessId)
-    .where('division', 'in', divisions)
-    .where(isInVersionRange(range))
-    .orderBy('version')
-    .execute();
-  return rows.map(toEntry);
-}
-
-/** Returns the entries in `range` that have a `work` posting for any of the workers. */
-export async function listWorkEntries(
-  database: Database,
-  businessId: string,
-  workerIds: readonly string[],
-  { fromDate, toDate }: DateRange,
-): Promise<WorkEntry[]> {
-  const entryIds = database
-    .selectFrom('postings')
-    .select('entryId')
-    .where('businessId', '=', businessId)
-    .where('ledger', '=', 'work')
-    .where('subjectId', 'in', workerIds)
-    .where((eb) => eb.between('date', fromDate, toDate));
-  const rows = await database
-    .selectFrom('entries')
-    .select(['id', 'kind', 'division', 'date', 'trips', 'workerIds', 'createdAt', 'version', 'deleted'])
-    .select('tonnesThousandths as tonnes')
-    .where('businessId', '=', businessId)
-    // An array is looked up by primary key, whereas a join may be planned as a scan of all entries.
-    .where('id', '=', sql<string>`any(array${entryIds})`)
-    .execute();
-  return rows.map((row) => ({ ...row, tonnes: convertNullable(row.tonnes, fromThousandths) }));
+  return selectEntries(
+    database,
+    businessId,
+    sql`division in (${sql.join(divisions)}) and ${isInVersionRange(range)}`,
+  );
 }
 
 export async function listPeriodEntries(

@@ -2,23 +2,23 @@ import { groupBy, type EntryReference, type MasterEntity } from '@toshdaftar/dom
 import { sql, type Expression, type Insertable, type SqlBool } from 'kysely';
 
 import type { Database } from '../database/connection';
+import { createConstantRead, createRead, runRead, type Read } from '../database/reads';
 import type { RecordMap, Tables } from '../database/tables';
 import { MASTER_TABLES, type MasterRow, type MasterTableName } from './masterTables';
 import { isInVersionRange, type VersionRange } from './versions';
 
 export type MasterRecordLists = { [Entity in MasterEntity]: RecordMap[Entity][] };
 
-async function selectRecords<Entity extends MasterEntity>(
-  database: Database,
+function readRecords<Entity extends MasterEntity>(
   businessId: string,
   entity: Entity,
   condition: Expression<SqlBool>,
-): Promise<RecordMap[Entity][]> {
+): Read<RecordMap[Entity][]> {
   const { tableName, toRecord } = MASTER_TABLES[entity];
-  const { rows } = await sql<MasterRow<Entity>>`
+  const query = sql<MasterRow<Entity>>`
     select * from ${sql.table(tableName)} where business_id = ${businessId} and ${condition} order by version
-  `.execute(database);
-  return rows.map(toRecord);
+  `;
+  return createRead(query, (rows) => rows.map(toRecord));
 }
 
 export async function findMasterRecord<Entity extends MasterEntity>(
@@ -27,17 +27,24 @@ export async function findMasterRecord<Entity extends MasterEntity>(
   entity: Entity,
   id: string,
 ): Promise<RecordMap[Entity] | undefined> {
-  const [record] = await selectRecords(database, businessId, entity, sql`id = ${id}`);
+  const [record] = await runRead(database, readRecords(businessId, entity, sql`id = ${id}`));
   return record;
 }
 
 /** Leaves deleted records out. */
+export function readMasterRecords<Entity extends MasterEntity>(
+  businessId: string,
+  entity: Entity,
+): Read<RecordMap[Entity][]> {
+  return readRecords(businessId, entity, sql`not deleted`);
+}
+
 export function listMasterRecords<Entity extends MasterEntity>(
   database: Database,
   businessId: string,
   entity: Entity,
 ): Promise<RecordMap[Entity][]> {
-  return selectRecords(database, businessId, entity, sql`not deleted`);
+  return runRead(database, readMasterRecords(businessId, entity));
 }
 
 export function listChangedMasterRecords<Entity extends MasterEntity>(
@@ -46,17 +53,29 @@ export function listChangedMasterRecords<Entity extends MasterEntity>(
   entity: Entity,
   range: VersionRange,
 ): Promise<RecordMap[Entity][]> {
-  return selectRecords(database, businessId, entity, isInVersionRange(range));
+  return runRead(database, readRecords(businessId, entity, isInVersionRange(range)));
 }
 
-/** Returns the records that exist, deleted ones included, in one round trip. */
-export async function listReferencedRecords(
-  database: Database,
+interface ReferencedRow<Entity extends MasterEntity = MasterEntity> {
+  entity: Entity;
+  row: MasterRow<Entity>;
+}
+
+function toRecordLists(rows: readonly ReferencedRow[]): MasterRecordLists {
+  const records: MasterRecordLists = { customer: [], worker: [], product: [], account: [], loan: [] };
+  function addRecord<Entity extends MasterEntity>({ entity, row }: ReferencedRow<Entity>): void {
+    records[entity].push(MASTER_TABLES[entity].toRecord(row));
+  }
+  rows.forEach(addRecord);
+  return records;
+}
+
+/** Reads the records that exist, deleted ones included. */
+export function readReferencedRecords(
   businessId: string,
   references: readonly EntryReference[],
-): Promise<MasterRecordLists> {
-  const records: MasterRecordLists = { customer: [], worker: [], product: [], account: [], loan: [] };
-  if (references.length === 0) return records;
+): Read<MasterRecordLists> {
+  if (references.length === 0) return createConstantRead(toRecordLists([]));
 
   const tableQueries = [...groupBy(references, ({ entity }) => entity)].map(
     ([entity, group]) => sql`
@@ -65,15 +84,7 @@ export async function listReferencedRecords(
       where business_id = ${businessId} and id = any(${group.map(({ id }) => id)})
     `,
   );
-  const { rows } = await sql<{ entity: MasterEntity; row: MasterRow<MasterEntity> }>`
-    ${sql.join(tableQueries, sql` union all `)}
-  `.execute(database);
-
-  function addRecord<Entity extends MasterEntity>(entity: Entity, row: MasterRow<Entity>): void {
-    records[entity].push(MASTER_TABLES[entity].toRecord(row));
-  }
-  for (const { entity, row } of rows) addRecord(entity, row);
-  return records;
+  return createRead(sql<ReferencedRow>`${sql.join(tableQueries, sql` union all `)}`, toRecordLists);
 }
 
 export async function upsertMasterRecord<Entity extends MasterEntity>(

@@ -1,57 +1,42 @@
-import {
-  getMonth,
-  getMonthRange,
-  type Ledger,
-  type MonthlyTotal,
-  type PeriodKey,
-  type Posting,
-} from '@toshdaftar/domain';
-import { sql } from 'kysely';
+import { getMonthRange, type Ledger, type MonthlyTotal, type PeriodKey } from '@toshdaftar/domain';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../database/connection';
-import { buildInsert, buildRowSource } from '../database/jsonRows';
+import { buildRowSource } from '../database/jsonRows';
 
-const REPLACE_CHANGED_TOTAL = sql`
-  on conflict (business_id, ledger, subject_id, division, month)
-  do update set total = excluded.total where monthly_totals.total <> excluded.total
-`;
-
-/** Sums again the total of each ledger, subject, division and month that occurs in `postings`. */
-export async function recalculateMonthlyTotals(
-  database: Database,
+/**
+ * Builds the statement that sums again the total of each ledger, subject, division and month in `additions`.
+ * @param additions What the stored postings lack: the postings that the same statement inserts, which it cannot
+ *   see, and whole totals of the `wage_earned` ledger, which has no postings.
+ */
+export function buildMonthlyTotalsUpsert(
   businessId: string,
-  postings: readonly Posting[],
-): Promise<void> {
-  const keys = postings.map(({ ledger, subjectId, division, date }) => ({
-    ledger,
-    subjectId,
-    division,
-    month: getMonth(date),
-  }));
-  await sql`
+  additions: readonly MonthlyTotal[],
+): RawBuilder<unknown> {
+  return sql`
     insert into monthly_totals (business_id, ledger, subject_id, division, month, total)
-    select ${businessId}, ledger, subject_id, division, month, (
+    select ${businessId}, ledger, subject_id, division, month, addition + (
       select coalesce(sum(value), 0) from postings
       where business_id = ${businessId}
         and (ledger, subject_id, division) = (keys.ledger, keys.subject_id, keys.division)
         and date >= keys.first_date and date < (keys.first_date + interval '1 month')::date
     )
     from (
-      select distinct ledger, subject_id, division, month, to_date(month, 'YYYY-MM') as first_date
-      from ${buildRowSource('monthlyTotals', keys)}
+      select ledger, subject_id, division, month, to_date(month, 'YYYY-MM') as first_date, sum(total) as addition
+      from ${buildRowSource('monthlyTotals', additions)}
+      group by ledger, subject_id, division, month
     ) as keys
-    ${REPLACE_CHANGED_TOTAL}
-  `.execute(database);
+    on conflict (business_id, ledger, subject_id, division, month)
+    do update set total = excluded.total where monthly_totals.total <> excluded.total
+  `;
 }
 
-/** Stores totals that are not sums of postings. */
-export async function upsertMonthlyTotals(
+export async function upsertWageTotals(
   database: Database,
   businessId: string,
-  totals: readonly MonthlyTotal[],
+  wageTotals: readonly MonthlyTotal[],
 ): Promise<void> {
-  const rows = totals.map((total) => ({ businessId, ...total }));
-  await sql`${buildInsert('monthlyTotals', rows)} ${REPLACE_CHANGED_TOTAL}`.execute(database);
+  await buildMonthlyTotalsUpsert(businessId, wageTotals).execute(database);
 }
 
 export function listMonthlyTotals(

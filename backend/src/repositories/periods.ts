@@ -1,6 +1,10 @@
-import type { Division, PeriodClose } from '@toshdaftar/domain';
+import { getMonth, type DateRange, type Division, type PeriodClose } from '@toshdaftar/domain';
+import { sql } from 'kysely';
 
 import type { Database } from '../database/connection';
+import { createRead, type Read } from '../database/reads';
+import { parseTimestamp } from '../database/timestamps';
+import { convertNullable } from './convertNullable';
 import { isInVersionRange, type VersionRange } from './versions';
 
 export function findPeriod(
@@ -16,18 +20,15 @@ export function findPeriod(
     .executeTakeFirst();
 }
 
-/** Returns the stored periods of every division in `months`. */
-export function listPeriods(
-  database: Database,
-  businessId: string,
-  months: readonly string[],
-): Promise<PeriodClose[]> {
-  return database
-    .selectFrom('periods')
-    .selectAll()
-    .where('businessId', '=', businessId)
-    .where('month', '=', (eb) => eb.fn.any(eb.val(months)))
-    .execute();
+/** Reads the stored periods of every division in the months of `range`. */
+export function readPeriods(businessId: string, { fromDate, toDate }: DateRange): Read<PeriodClose[]> {
+  const query = sql<PeriodClose>`
+    select * from periods
+    where business_id = ${businessId} and month between ${getMonth(fromDate)} and ${getMonth(toDate)}
+  `;
+  return createRead(query, (rows) =>
+    rows.map((row) => ({ ...row, closedAt: convertNullable(row.closedAt, parseTimestamp) })),
+  );
 }
 
 export function listChangedPeriods(

@@ -6,6 +6,7 @@ import {
   getPostings,
   type Entry,
   type MasterEntity,
+  type MonthlyTotal,
   type Posting,
   type RecordUsage,
   type StockMovement,
@@ -14,6 +15,9 @@ import { sql } from 'kysely';
 
 import type { Database } from '../database/connection';
 import { buildInsert } from '../database/jsonRows';
+import { createConstantRead, createRead, type Read } from '../database/reads';
+import type { LedgerSubject } from './allTimeTotals';
+import { buildMonthlyTotalsUpsert } from './monthlyTotals';
 
 /** Returns the deleted postings. */
 export function deletePostingsAndReferences(
@@ -31,28 +35,52 @@ export function deletePostingsAndReferences(
     .execute();
 }
 
-/** Returns the inserted postings. `entries` holds at least one entry, and no deleted one. */
-export async function insertPostingsAndReferences(
+function toMonthlyTotal({ ledger, subjectId, division, date, value }: Posting): MonthlyTotal {
+  return { ledger, subjectId, division, month: getMonth(date), total: value };
+}
+
+interface PostingChanges {
+  /** Entries that have no stored postings. */
+  entries: readonly Entry[];
+  deletedPostings?: readonly Posting[];
+  wageTotals: readonly MonthlyTotal[];
+}
+
+/**
+ * Stores the postings and references of `entries`, and brings the monthly totals up to date, in one round trip.
+ * Returns the subjects whose totals may have changed.
+ */
+export async function insertPostingsAndTotals(
   database: Database,
-  entries: readonly Entry[],
-): Promise<Posting[]> {
+  businessId: string,
+  { entries, deletedPostings = [], wageTotals }: PostingChanges,
+): Promise<LedgerSubject[]> {
   const postingRows = entries.flatMap((entry) =>
-    getPostings(entry).map((posting) => ({ businessId: entry.businessId, entryId: entry.id, ...posting })),
+    getPostings(entry).map((posting) => ({ businessId, entryId: entry.id, ...posting })),
   );
-  const referenceRows = entries.flatMap((entry) =>
-    getEntryReferences(entry).map(({ entity, id }) => ({
-      businessId: entry.businessId,
-      entryId: entry.id,
-      entity,
-      recordId: id,
-      periodId: getPeriodId(entry.division, getMonth(entry.date)),
-    })),
-  );
+  const referenceRows = entries
+    .filter(({ deleted }) => !deleted)
+    .flatMap((entry) =>
+      getEntryReferences(entry).map(({ entity, id }) => ({
+        businessId,
+        entryId: entry.id,
+        entity,
+        recordId: id,
+        periodId: getPeriodId(entry.division, getMonth(entry.date)),
+      })),
+    );
+  // A deleted posting adds nothing, but names a total that must be summed again.
+  const additions = [
+    ...deletedPostings.map((posting) => toMonthlyTotal({ ...posting, value: 0 })),
+    ...postingRows.map(toMonthlyTotal),
+    ...wageTotals,
+  ];
   await sql`
-    with inserted_references as (${buildInsert('entryReferences', referenceRows)})
-    ${buildInsert('postings', postingRows)}
+    with inserted_references as (${buildInsert('entryReferences', referenceRows)}),
+      inserted_postings as (${buildInsert('postings', postingRows)})
+    ${buildMonthlyTotalsUpsert(businessId, additions)}
   `.execute(database);
-  return postingRows;
+  return additions;
 }
 
 export async function getRecordUsage(
@@ -77,20 +105,27 @@ export async function getRecordUsage(
   return rows[0] as RecordUsage;
 }
 
-/** Returns the product's net stock change on each day after `date`. */
-export function listLaterStockMovements(
-  database: Database,
+export interface ProductMovement extends StockMovement {
+  productId: string;
+}
+
+interface MovementFilter {
+  productIds: readonly string[];
+  afterDate: string;
+  excludedEntryId: string;
+}
+
+/** Reads each product's net stock change on each day after `afterDate`. */
+export function readStockMovements(
   businessId: string,
-  productId: string,
-  date: string,
-): Promise<StockMovement[]> {
-  return database
-    .selectFrom('postings')
-    .select(({ fn }) => ['date', fn.sum<number>('value').as('value')])
-    .where('businessId', '=', businessId)
-    .where('ledger', '=', 'stock')
-    .where('subjectId', '=', productId)
-    .where('date', '>', date)
-    .groupBy('date')
-    .execute();
+  { productIds, afterDate, excludedEntryId }: MovementFilter,
+): Read<ProductMovement[]> {
+  if (productIds.length === 0) return createConstantRead([]);
+  const query = sql<ProductMovement>`
+    select subject_id as product_id, date, sum(value) as value from postings
+    where business_id = ${businessId} and ledger = 'stock' and subject_id = any(${productIds})
+      and date > ${afterDate} and entry_id <> ${excludedEntryId}
+    group by subject_id, date
+  `;
+  return createRead(query, (rows) => rows);
 }

@@ -25,9 +25,10 @@ import {
 } from '@toshdaftar/domain';
 
 import type { Database } from '../database/connection';
+import { runRead } from '../database/reads';
 import { runInSnapshot } from '../database/transactions';
 import type { CoreDependencies, Dependencies } from '../dependencies';
-import { listSubjectTotals } from '../repositories/allTimeTotals';
+import { readSubjectTotals } from '../repositories/allTimeTotals';
 import { getBusinessState } from '../repositories/businesses';
 import { listChangedEntries } from '../repositories/entries';
 import { listChangedMasterRecords } from '../repositories/masterRecords';
@@ -101,7 +102,10 @@ async function listChangedRecords(
 async function listHiddenTotals(snapshot: Database, viewer: Member): Promise<HiddenTotal[]> {
   const hiddenDivisions = getHiddenDivisions(viewer);
   if (hiddenDivisions.length === 0 || !hasAnyGrant(viewer)) return [];
-  const totals = await listSubjectTotals(snapshot, viewer.businessId, HIDDEN_TOTAL_LEDGERS, hiddenDivisions);
+  const totals = await runRead(
+    snapshot,
+    readSubjectTotals(viewer.businessId, HIDDEN_TOTAL_LEDGERS, hiddenDivisions),
+  );
   return totals
     .filter(({ total }) => total !== 0)
     .map(({ ledger, subjectId, total }) => ({ ledger, subjectId, total: fromLedgerValue(ledger, total) }));

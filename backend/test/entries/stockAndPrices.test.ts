@@ -41,6 +41,22 @@ describe('stock', () => {
     expect(sale.negativeStock).toBe(true);
   });
 
+  it('flags a sale that is moved to a day before the extraction', async ({ owner, books }) => {
+    await owner.create('/entries', books.buildExtraction({ qty: 10, date: '2026-03-10' }));
+    const { id } = await owner.create('/entries', books.buildSale({ qty: 8, date: '2026-03-10' }));
+
+    expect((await owner.update(`/entries/${id}`, { date: '2026-02-27' })).negativeStock).toBe(true);
+  });
+
+  it("judges an edited sale by its new product's stock", async ({ owner, books }) => {
+    const sand = await owner.create('/products', { name: 'Sand', unit: 't' });
+    await owner.create('/entries', books.buildExtraction({ productId: sand.id, date: '2026-03-01' }));
+    await owner.create('/entries', books.buildExtraction({ date: '2026-03-20' }));
+    const { id } = await owner.create('/entries', books.buildSale({ date: '2026-03-10' }));
+
+    expect((await owner.update(`/entries/${id}`, { productId: sand.id })).negativeStock).toBe(false);
+  });
+
   it('clears the flag when the quantity is corrected', async ({ owner, books }) => {
     await owner.create('/entries', books.buildExtraction({ qty: 10 }));
     const { id } = await owner.create('/entries', books.buildSale({ qty: 100 }));

@@ -21,6 +21,25 @@ describe('wages', () => {
     expect((await getFigures(owner, '/workers', 'unpaidAmount')).Loader).toBe(50_000);
   });
 
+  it('add up the entries of one day by the size of each crew', async ({ owner, books }) => {
+    const loader = await owner.create('/workers', { name: 'Loader', payBasis: 'tonne', rate: 1_000 });
+    const crew = [loader.id, books.worker.id];
+
+    for (const workerIds of [crew, crew, [loader.id], [loader.id], crew]) {
+      await owner.create('/entries', books.buildExtraction({ qty: 10.5, workerIds }));
+    }
+
+    expect((await getFigures(owner, '/workers', 'unpaidAmount')).Loader).toBe(36_750);
+  });
+
+  it('keep earlier entries when an id is sent in upper case', async ({ owner, books }) => {
+    await owner.create('/entries', books.buildAttendance({ date: '2026-03-09' }));
+
+    await owner.create('/entries', books.buildAttendance({ workerIds: [books.worker.id.toUpperCase()] }));
+
+    expect((await getFigures(owner, '/workers', 'unpaidAmount')).Worker).toBe(200_000);
+  });
+
   it('are unpaid by the opening figure plus earnings less payments', async ({ owner, books }) => {
     await owner.update(`/workers/${books.worker.id}`, { openingUnpaid: 5_000 });
     await owner.create('/entries', books.buildAttendance());

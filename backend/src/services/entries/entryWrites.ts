@@ -34,10 +34,9 @@ export function createEntry(
   input: EntryInput,
 ): Promise<CreateResult<Entry>> {
   return runWrite(dependencies, member, async (write) => {
-    const storedEntry = await findEntry(write.transaction, member.businessId, input.id);
-    if (storedEntry) return answerRepeatedCreate(write, 'entry', storedEntry);
+    const context = await loadEntryContext(write, input);
+    if (context.isEntryStored) return answerRepeatedCreate(write, 'entry', await getEntry(write, input.id));
 
-    const context = await loadEntryContext(write, [input]);
     const after = createEntryRecord(input, context);
     return { record: await saveEntry(context, { entity: 'entry', before: null, after }), isNew: true };
   });
@@ -54,7 +53,7 @@ export function updateEntry(
     if (retryResult) return retryResult;
 
     const { baseVersion, ...fields } = changes;
-    const context = await loadEntryContext(write, [before, fields]);
+    const context = await loadEntryContext(write, before, fields);
     const after = updateEntryRecord(before, fields, context);
     return saveEntry(context, { entity: 'entry', before, after, baseVersion, idempotencyKey });
   });
@@ -70,7 +69,7 @@ export function deleteEntry(
     const retryResult = await answerRepeatedChange(write, 'entry', before, idempotencyKey);
     if (retryResult) return retryResult;
 
-    const context = await loadEntryContext(write, [before]);
+    const context = await loadEntryContext(write, before);
     const after = deleteEntryRecord(before, context);
     return before.deleted ? before : saveEntry(context, { entity: 'entry', before, after, idempotencyKey });
   });

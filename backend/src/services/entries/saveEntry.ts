@@ -4,21 +4,17 @@ import {
   FieldValidationError,
   getEntryReferences,
   getLowestStock,
+  getPostings,
   MASTER_ENTITIES,
   restoreMasterRecord,
   type Entry,
 } from '@toshdaftar/domain';
 
 import { recalculateAllTimeTotals, type SubjectTotal } from '../../repositories/allTimeTotals';
-import { recalculateMonthlyTotals } from '../../repositories/monthlyTotals';
-import {
-  deletePostingsAndReferences,
-  insertPostingsAndReferences,
-  listLaterStockMovements,
-} from '../../repositories/postings';
+import { deletePostingsAndReferences, insertPostingsAndTotals } from '../../repositories/postings';
 import { assertTotalsWithinLimit, getRecordBalance } from '../ledgers/balances';
 import { createTotalLookup, type TotalLookup } from '../ledgers/totalLookup';
-import { updateWagesForWork } from '../ledgers/wages';
+import { recalculateWagesForWork } from '../ledgers/wages';
 import { resetCheckedPeriods } from '../periods/periodStatus';
 import type { RecordChange } from '../writes/runWrite';
 import type { EntryContext } from './entryContext';
@@ -38,19 +34,18 @@ async function updateLedgers(
   context: EntryContext,
   { before, after }: RecordChange<'entry'>,
 ): Promise<SubjectTotal[]> {
-  const { transaction, business, records, periods } = context;
-  const oldPostings = before ? await deletePostingsAndReferences(transaction, before) : [];
-  const newPostings = after.deleted ? [] : await insertPostingsAndReferences(transaction, [after]);
-
-  const postings = [...oldPostings, ...newPostings];
-  await recalculateMonthlyTotals(transaction, business.id, postings);
-  const wageTotals = await updateWagesForWork(context, {
-    entry: after,
-    postings,
-    workers: records.worker,
-    periods,
+  const { transaction, business } = context;
+  const deletedPostings = before ? await deletePostingsAndReferences(transaction, before) : [];
+  const wageTotals = await recalculateWagesForWork(context, after, [
+    ...deletedPostings,
+    ...getPostings(after),
+  ]);
+  const subjects = await insertPostingsAndTotals(transaction, business.id, {
+    entries: [after],
+    deletedPostings,
+    wageTotals,
   });
-  return recalculateAllTimeTotals(transaction, business.id, [...postings, ...wageTotals]);
+  return recalculateAllTimeTotals(transaction, business.id, subjects);
 }
 
 function assertBalancesAllowed({ records }: EntryContext, getTotal: TotalLookup): void {
@@ -63,14 +58,10 @@ function assertBalancesAllowed({ records }: EntryContext, getTotal: TotalLookup)
   }
 }
 
-async function takesStockBelowZero(
-  { transaction, business }: EntryContext,
-  entry: Entry,
-  getTotal: TotalLookup,
-): Promise<boolean> {
+function takesStockBelowZero({ stockMovements }: EntryContext, entry: Entry, getTotal: TotalLookup): boolean {
   const { productId } = entry;
   if (entry.deleted || entry.kind !== 'sale' || entry.stockUnit === null || productId === null) return false;
-  const laterMovements = await listLaterStockMovements(transaction, business.id, productId, entry.date);
+  const laterMovements = stockMovements.filter((movement) => movement.productId === productId);
   return getLowestStock(getTotal('stock', productId), laterMovements) < 0;
 }
 
@@ -84,7 +75,7 @@ export async function saveEntry(context: EntryContext, change: RecordChange<'ent
   assertTotalsWithinLimit(totals);
   assertBalancesAllowed(context, getTotal);
 
-  const negativeStock = await takesStockBelowZero(context, after, getTotal);
+  const negativeStock = takesStockBelowZero(context, after, getTotal);
   const entry = await context.saveRecord({ ...change, after: { ...after, negativeStock } });
   await resetCheckedPeriods(context, context.periods, before ? [before, after] : [after]);
   return entry;

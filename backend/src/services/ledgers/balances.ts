@@ -9,7 +9,8 @@ import {
 } from '@toshdaftar/domain';
 
 import type { Database } from '../../database/connection';
-import { listSubjectTotals, type SubjectTotal } from '../../repositories/allTimeTotals';
+import { runRead, type Read } from '../../database/reads';
+import { readSubjectTotals, type SubjectTotal } from '../../repositories/allTimeTotals';
 import { createTotalLookup, type TotalLookup } from './totalLookup';
 
 /** The ledgers that make up the balance of each entity. */
@@ -32,12 +33,16 @@ const BALANCE_FUNCTIONS: {
   loan: ({ id, principal }, getTotal) => calculateBalance(principal, getTotal('loan', id)),
 };
 
+export function readBalanceTotals(businessId: string, entity: MasterEntity): Read<SubjectTotal[]> {
+  return readSubjectTotals(businessId, BALANCE_LEDGERS[entity]);
+}
+
 export async function loadBalanceTotals(
   database: Database,
   businessId: string,
   entity: MasterEntity,
 ): Promise<TotalLookup> {
-  return createTotalLookup(await listSubjectTotals(database, businessId, BALANCE_LEDGERS[entity]));
+  return createTotalLookup(await runRead(database, readBalanceTotals(businessId, entity)));
 }
 
 /** Returns the record's debt, unpaid wages, stock, balance or outstanding principal. */

@@ -12,61 +12,51 @@ import {
   type Worker,
 } from '@toshdaftar/domain';
 
+import { runReads } from '../../database/reads';
 import { recalculateAllTimeTotals } from '../../repositories/allTimeTotals';
-import { listWorkEntries } from '../../repositories/entries';
-import { listMonthlyTotals, upsertMonthlyTotals } from '../../repositories/monthlyTotals';
-import { listPeriods } from '../../repositories/periods';
+import { listMonthlyTotals, upsertWageTotals } from '../../repositories/monthlyTotals';
+import { readPeriods } from '../../repositories/periods';
+import { readWorkEntries } from '../../repositories/workEntries';
+import type { EntryContext } from '../entries/entryContext';
 import { getClosedPeriodIds, resetCheckedPeriods } from '../periods/periodStatus';
 import type { Write } from '../writes/runWrite';
 import { assertTotalsWithinLimit } from './balances';
 
 const MAX_DATE = '9999-12-31';
 
-async function saveWageTotals(
+async function assertWageTotalsAllowed(
   { transaction, business }: Write,
   totals: readonly MonthlyTotal[],
   periods: readonly PeriodClose[],
 ): Promise<void> {
-  if (totals.length === 0) return;
   assertTotalsWithinLimit(totals);
 
   const closedMonths = periods.filter(({ status }) => status === 'closed').map(({ month }) => month);
-  if (closedMonths.length > 0) {
-    const storedTotals = await listMonthlyTotals(transaction, business.id, ['wage_earned'], closedMonths);
-    assertClosedWagesUnchanged(getClosedPeriodIds(periods), storedTotals, totals);
-  }
-  await upsertMonthlyTotals(transaction, business.id, totals);
+  if (totals.length === 0 || closedMonths.length === 0) return;
+  const storedTotals = await listMonthlyTotals(transaction, business.id, ['wage_earned'], closedMonths);
+  assertClosedWagesUnchanged(getClosedPeriodIds(periods), storedTotals, totals);
 }
 
-interface WorkChange {
-  /** The entry as it is about to be stored. */
-  entry: Entry;
-  /** The entry's old and new postings. */
-  postings: readonly Posting[];
-  /** Includes every worker of `postings`. */
-  workers: readonly Worker[];
-  /** The stored periods of the months of `postings`. */
-  periods: readonly PeriodClose[];
-}
-
-/** Recalculates the monthly wages of each worker and month that has a `work` posting in `postings`. */
-export async function updateWagesForWork(
-  write: Write,
-  { entry, postings, workers, periods }: WorkChange,
+/**
+ * Returns the new wages of each worker and month that has a `work` posting in `postings`.
+ * @param entry The entry as it is about to be stored.
+ * @param postings The entry's old and new postings.
+ */
+export async function recalculateWagesForWork(
+  context: EntryContext,
+  entry: Entry,
+  postings: readonly Posting[],
 ): Promise<MonthlyTotal[]> {
-  const { transaction, business } = write;
+  const { business, records, periods, workEntries } = context;
   const workPostings = postings.filter(({ ledger }) => ledger === 'work');
+  const entries = [...workEntries, entry];
 
-  const totals: MonthlyTotal[] = [];
-  for (const [month, monthPostings] of groupBy(workPostings, ({ date }) => getMonth(date))) {
-    const workerIds = monthPostings.map(({ subjectId }) => subjectId);
-    const storedEntries = await listWorkEntries(transaction, business.id, workerIds, getMonthRange(month));
-    const entries = [...storedEntries.filter(({ id }) => id !== entry.id), entry];
-    for (const worker of workers.filter(({ id }) => workerIds.includes(id))) {
-      totals.push(...calculateWageTotals(worker, entries, month, business.currency));
-    }
-  }
-  await saveWageTotals(write, totals, periods);
+  const totals = [...groupBy(workPostings, ({ date }) => getMonth(date))].flatMap(([month, monthPostings]) =>
+    records.worker
+      .filter(({ id }) => monthPostings.some(({ subjectId }) => subjectId === id))
+      .flatMap((worker) => calculateWageTotals(worker, entries, month, business.currency)),
+  );
+  await assertWageTotalsAllowed(context, totals, periods);
   return totals;
 }
 
@@ -76,18 +66,17 @@ export async function updateWagesForPayTerms(write: Write, before: Worker, worke
   const firstChangedDate = findFirstChangedDate(before.rateHistory, worker.rateHistory);
   if (firstChangedDate === null) return;
 
-  const { fromDate } = getMonthRange(getMonth(firstChangedDate));
-  const entries = await listWorkEntries(transaction, business.id, [worker.id], {
-    fromDate,
-    toDate: MAX_DATE,
+  const range = { fromDate: getMonthRange(getMonth(firstChangedDate)).fromDate, toDate: MAX_DATE };
+  const { entries, periods } = await runReads(transaction, {
+    entries: readWorkEntries(business.id, { ...range, workerIds: [worker.id] }),
+    periods: readPeriods(business.id, range),
   });
-  const entriesByMonth = groupBy(entries, ({ date }) => getMonth(date));
-  const totals = [...entriesByMonth].flatMap(([month, monthEntries]) =>
+  const totals = [...groupBy(entries, ({ date }) => getMonth(date))].flatMap(([month, monthEntries]) =>
     calculateWageTotals(worker, monthEntries, month, business.currency),
   );
 
-  const periods = await listPeriods(transaction, business.id, [...entriesByMonth.keys()]);
-  await saveWageTotals(write, totals, periods);
+  await assertWageTotalsAllowed(write, totals, periods);
+  await upsertWageTotals(transaction, business.id, totals);
   assertTotalsWithinLimit(await recalculateAllTimeTotals(transaction, business.id, totals));
   const affectedEntries = entries.filter(({ date }) => date >= firstChangedDate);
   await resetCheckedPeriods(write, periods, affectedEntries);

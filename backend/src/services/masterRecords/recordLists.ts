@@ -17,11 +17,11 @@ import {
 } from '@toshdaftar/domain';
 
 import type { Database } from '../../database/connection';
-import { runInSnapshot } from '../../database/transactions';
+import { runReads } from '../../database/reads';
 import { ApiError } from '../../errors';
-import { listMasterRecords } from '../../repositories/masterRecords';
-import { getRecordBalance, loadBalanceTotals } from '../ledgers/balances';
-import type { TotalLookup } from '../ledgers/totalLookup';
+import { readMasterRecords } from '../../repositories/masterRecords';
+import { getRecordBalance, readBalanceTotals } from '../ledgers/balances';
+import { createTotalLookup, type TotalLookup } from '../ledgers/totalLookup';
 
 async function loadRecordsAndTotals<Entity extends MasterEntity>(
   database: Database,
@@ -31,10 +31,11 @@ async function loadRecordsAndTotals<Entity extends MasterEntity>(
   if (!canViewEntity(member, entity)) {
     throw new ApiError('permission_denied', `member lacks grant view for entity ${entity}`);
   }
-  return runInSnapshot(database, async (snapshot) => ({
-    records: await listMasterRecords(snapshot, member.businessId, entity),
-    getTotal: await loadBalanceTotals(snapshot, member.businessId, entity),
-  }));
+  const { records, totals } = await runReads(database, {
+    records: readMasterRecords(member.businessId, entity),
+    totals: readBalanceTotals(member.businessId, entity),
+  });
+  return { records, getTotal: createTotalLookup(totals) };
 }
 
 export async function listCustomers(
