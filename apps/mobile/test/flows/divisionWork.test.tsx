@@ -32,6 +32,14 @@ describe('the production form', () => {
     await waitForServerEntries(phone, 'production', [{ bags: 400, unit: 'bag', tonnes: 9.8 }]);
   });
 
+  it('shows the calculated tonnes beside typed ones', async () => {
+    await openProductionForm();
+
+    await fill('Tonnes', '9,8');
+
+    expect(await screen.findByText('Calculated: 10 t')).toBeOnTheScreen();
+  });
+
   it('calculates typed tonnes again when the bags change', async () => {
     await openProductionForm();
     await fill('Tonnes', '9,8');
@@ -150,6 +158,15 @@ describe('the worker picker', () => {
 
     expect(screen.getByText('1 chosen')).toBeOnTheScreen();
     expect(screen.queryByText(/^(Earns|Paid) /)).toBeNull();
+  });
+
+  it('refers a member who may not add workers to the owner when there are none', async () => {
+    const phone = createPhone();
+    await startSignedIn(phone, phone.api.addStaff({ crusher: { create: true } }));
+
+    await openNewEntry('Production');
+
+    expect(await screen.findByText(/^Ask the owner to add the people/)).toBeOnTheScreen();
   });
 
   it('chooses a worker who is created from it', async () => {
@@ -287,8 +304,25 @@ describe('a division tab', () => {
 
     await tap('Sales');
 
-    expect(await screen.findByText('Gravel · 16.1 t')).toBeOnTheScreen();
+    expect(await screen.findByText('16.1 t · Gravel')).toBeOnTheScreen();
     expect(screen.queryByText('Extraction · Sand')).toBeNull();
+  });
+
+  it('lists the sales filter before those of the operations', async () => {
+    await openMarch('Quarry', { quarry: { view: true } });
+
+    const chips = await screen.findAllByRole('radio', { name: /^(Sales|Extraction)$/ });
+
+    expect(chips.map(({ props }) => props.accessibilityLabel)).toEqual(['Sales', 'Extraction']);
+  });
+
+  it('has no filters in a month without entries', async () => {
+    await startSignedIn(createPhone());
+
+    await tap('Quarry');
+
+    await screen.findByText(/^Extraction, blasting, loading and sales/);
+    expect(screen.queryByText('Blasting')).toBeNull();
   });
 
   it('has no "+" for a member who may only view', async () => {

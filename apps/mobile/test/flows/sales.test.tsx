@@ -238,6 +238,16 @@ describe('repeating a sale', () => {
     ]);
   });
 
+  it('lists the plate before the product', async () => {
+    const { phone, addSale } = createStockedPhone();
+    addSale({ date: '2026-04-01', vehiclePlate: '01 A 247 KB' });
+    await startSignedIn(phone);
+
+    await tap('New entry');
+
+    expect(await screen.findByText('01 A 247 KB · Gravel')).toBeOnTheScreen();
+  });
+
   it('does not copy a price override', async () => {
     const { phone, addSale } = createStockedPhone();
     addSale({ date: '2026-04-01', price: 70_000, priceOverride: true });
@@ -294,7 +304,7 @@ describe('repeating a sale', () => {
     addSale({ price: 58_000 });
     await startSignedIn(phone);
 
-    await tap('Gravel · 7 t');
+    await tap('7 t · Gravel');
     await tap('Repeat this sale');
     await screen.findByText(/^Last price: 58 000/);
 

@@ -28,7 +28,7 @@ interface KindOption {
 }
 
 interface DivisionScreenProps extends Omit<DivisionTotalsProps, 'month'> {
-  /** The division's own kinds of entry. Sales are listed after them. */
+  /** The division's own kinds of entry. Sales are listed before them. */
   operations: readonly KindOption[];
   emptyMessage: string;
 }
@@ -46,12 +46,13 @@ export function DivisionScreen(props: DivisionScreenProps): ReactElement {
   const [filterKind, setFilterKind] = useState<EntryKind | null>(null);
 
   const kindOptions: KindOption[] = [
-    ...operations,
     { kind: 'sale', filterLabel: t('sales.filter'), hint: t('home.entryHints.sale') },
+    ...operations,
   ];
   const dateRange = getMonthRange(month);
   const kinds = filterKind ? [filterKind] : kindOptions.map(({ kind }) => kind);
   const entriesQuery = useEntries({ ...dateRange, division, kinds });
+  const isMonthEmpty = filterKind === null && entriesQuery.data?.length === 0;
   const addEntry = hasGrant(member, division, 'create') ? openSheet : undefined;
   const clearFilter = (): void => setFilterKind(null);
 
@@ -79,17 +80,19 @@ export function DivisionScreen(props: DivisionScreenProps): ReactElement {
         />
       )}
       <DivisionTotals division={division} month={month} renderOutputCard={renderOutputCard} />
-      <ChipScroller>
-        <Chip label={t('common.all')} isSelected={filterKind === null} onPress={clearFilter} />
-        {kindOptions.map(({ kind, filterLabel }) => (
-          <Chip
-            key={kind}
-            label={filterLabel}
-            isSelected={kind === filterKind}
-            onPress={() => setFilterKind(kind)}
-          />
-        ))}
-      </ChipScroller>
+      {!isMonthEmpty && (
+        <ChipScroller>
+          <Chip label={t('common.all')} isSelected={filterKind === null} onPress={clearFilter} />
+          {kindOptions.map(({ kind, filterLabel }) => (
+            <Chip
+              key={kind}
+              label={filterLabel}
+              isSelected={kind === filterKind}
+              onPress={() => setFilterKind(kind)}
+            />
+          ))}
+        </ChipScroller>
+      )}
     </>
   );
 

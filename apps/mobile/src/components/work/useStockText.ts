@@ -28,7 +28,7 @@ export function useStockText(): StockText {
     buildProductOption: (product) => ({
       value: product.id,
       label: product.name,
-      caption: describeStock(product),
+      caption: describeStock(product) ?? t('products.service'),
     }),
   };
 }

@@ -3,7 +3,7 @@ import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../basics/AppText';
-import { Button } from '../basics/Button';
+import { Button, type ButtonProps } from '../basics/Button';
 import { SearchInput } from '../forms/SearchInput';
 import { Stack } from '../layout/Stack';
 import { CheckRow } from '../lists/CheckRow';
@@ -59,18 +59,27 @@ export function WorkerChecklist({ selection, onCreateStart }: WorkerChecklistPro
     setQuery('');
   };
 
+  const creationButton: ButtonProps | undefined = creation && {
+    variant: 'secondary',
+    icon: 'add',
+    label: creation.label,
+    onPress: createWorker,
+  };
+
+  if (workers.length === 0) {
+    return (
+      <EmptyState
+        icon="hammer-outline"
+        title={t('workers.emptyTitle')}
+        message={t(creation ? 'workerPicker.emptyMessage' : 'workerPicker.emptyMessageAskOwner')}
+        action={creationButton}
+      />
+    );
+  }
   return (
     <Stack>
-      {workers.length === 0 ? (
-        <EmptyState
-          icon="hammer-outline"
-          title={t('workers.emptyTitle')}
-          message={t(creation ? 'common.noOptionsAdd' : 'common.noOptionsAskOwner')}
-        />
-      ) : (
-        <SearchInput label={t('workers.search')} value={query} onChange={setQuery} />
-      )}
-      {workers.length > 0 && matches.length === 0 && <NoMatchState onClear={() => setQuery('')} />}
+      <SearchInput label={t('workers.search')} value={query} onChange={setQuery} />
+      {matches.length === 0 && <NoMatchState onClear={() => setQuery('')} />}
       {[...groupBy(matches, ({ divisionId }) => divisionId)].map(([division, divisionWorkers]) => (
         <Stack key={division ?? 'none'} gap="sm">
           <AppText role="heading" variant="label">
@@ -83,7 +92,7 @@ export function WorkerChecklist({ selection, onCreateStart }: WorkerChecklistPro
           </RowGroup>
         </Stack>
       ))}
-      {creation && <Button variant="secondary" icon="add" label={creation.label} onPress={createWorker} />}
+      {creationButton && <Button {...creationButton} />}
     </Stack>
   );
 }

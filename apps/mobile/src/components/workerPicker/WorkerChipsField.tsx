@@ -52,9 +52,18 @@ export function WorkerChipsField(props: WorkFormProps): ReactElement {
     (worker, index) => index < CHIP_COUNT || isSelected(worker),
   );
 
+  const showAllChip = (
+    <ShowAllChip
+      label={label}
+      isEmpty={workers.length === 0}
+      creation={selection.creation}
+      onPress={openSheet}
+    />
+  );
+
   return (
     <Field name="workerIds" label={label} error={selection.error}>
-      <ChipGroup>
+      <ChipGroup trailingChip={showAllChip}>
         {chipWorkers.map((worker) => (
           <Chip
             key={worker.id}
@@ -65,12 +74,6 @@ export function WorkerChipsField(props: WorkFormProps): ReactElement {
             onPress={() => selection.toggleWorker(worker.id)}
           />
         ))}
-        <ShowAllChip
-          label={label}
-          isEmpty={workers.length === 0}
-          creation={selection.creation}
-          onPress={openSheet}
-        />
       </ChipGroup>
       <EarningsProvider {...props}>
         {chipWorkers.filter(isSelected).map((worker) => (

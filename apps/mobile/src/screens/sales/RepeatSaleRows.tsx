@@ -59,7 +59,8 @@ export function RepeatSaleRows({ sales, onSelect }: RepeatSaleRowsProps): ReactE
             icon="repeat"
             tone="textSecondary"
             title={sale.customerId ? (names[sale.customerId] ?? '') : t('terms.walkInBuyer')}
-            subtitle={joinDetails([sale.productId && names[sale.productId], sale.vehiclePlate])}
+            // Rows may differ only in the plate, so a long product name must not push it out.
+            subtitle={joinDetails([sale.vehiclePlate, sale.productId && names[sale.productId]])}
             value={formatQuantity(sale.qty ?? 0, sale.unit ?? 't')}
             caption={`× ${formatAmount(sale.price ?? 0)}`}
             onPress={() => onSelect(sale)}
