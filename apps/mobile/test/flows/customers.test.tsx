@@ -133,6 +133,28 @@ describe('the customer detail', () => {
     expect(await screen.findByRole('button', { name: /8\st · Gravel/ })).toHaveTextContent(/1 000 000$/);
   });
 
+  it('shows a negative debt after an entry as an advance', async () => {
+    const phone = createPhone();
+    const customerId = phone.api.addRecord('customer', { name: 'Anvar' }).id;
+    const accountId = phone.api.addRecord('account').id;
+    const payment = { kind: 'payment_in', division: 'quarry', date: '2026-04-09', amount: 300_000 };
+    phone.api.addRecord('entry', { ...payment, customerId, accountId });
+
+    await openCustomer(phone, 'Anvar');
+
+    expect(await screen.findByText('advance 300 000')).toBeOnTheScreen();
+  });
+
+  it('shows a negative opening debt as an advance', async () => {
+    const phone = createPhone();
+    phone.api.addRecord('customer', { name: 'Anvar', openingDebt: -500_000 });
+
+    await openCustomer(phone, 'Anvar');
+
+    expect(await screen.findByText('Opening advance')).toBeOnTheScreen();
+    expect(screen.queryByText('−500 000')).toBeNull();
+  });
+
   it('lowers the debt by a recorded payment', async () => {
     await openCustomer(createPhoneWithDebtor(), 'Nurafshon');
 

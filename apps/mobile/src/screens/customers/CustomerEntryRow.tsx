@@ -29,12 +29,15 @@ export function CustomerEntryRow({ entry, openingDebt }: CustomerEntryRowProps):
     ? [accountId && t('customers.paidNow'), vehiclePlate ?? (trips ? formatCount(trips, 'trips') : null)]
     : [accountId && names[accountId]];
 
+  const describeDebt = (debt: number): string =>
+    debt < 0 ? t('customers.advanceAfterEntry', { amount: formatAmount(-debt) }) : formatAmount(debt);
+
   return (
     <EntryRow
       entry={entry}
       title={isSale ? goods : t(`terms.kinds.${kind}`)}
       subtitle={joinDetails([formatShortDate(entry.date), ...details])}
-      caption={runningTotal === null ? undefined : formatAmount(calculateBalance(openingDebt, runningTotal))}
+      caption={runningTotal === null ? undefined : describeDebt(calculateBalance(openingDebt, runningTotal))}
       badge={undefined}
     />
   );

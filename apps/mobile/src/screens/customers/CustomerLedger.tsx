@@ -31,7 +31,7 @@ interface CustomerLedgerProps {
 
 /** The entries behind a customer's debt, newest first, down to the opening debt. */
 export function CustomerLedger({ customer, header }: CustomerLedgerProps): ReactElement {
-  const { id, openingDebt, isCounted } = customer;
+  const { id, openingDebt, isCounted, deleted } = customer;
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const hasEveryEntry = canViewFinances(useSession().member);
@@ -45,11 +45,11 @@ export function CustomerLedger({ customer, header }: CustomerLedgerProps): React
       <ListRow
         icon="flag-outline"
         tone="textSecondary"
-        title={t('customers.openingDebt')}
+        title={t(openingDebt < 0 ? 'customers.openingAdvance' : 'customers.openingDebt')}
         lineCount={2}
-        value={formatAmount(openingDebt)}
-        isValueExcluded={!isCounted}
-        caption={openingDebt < 0 ? t('terms.advance') : undefined}
+        value={formatAmount(Math.abs(openingDebt))}
+        valueTone={openingDebt < 0 ? 'positive' : undefined}
+        isValueExcluded={!isCounted || deleted}
       />
     </RowGroup>
   );
@@ -64,7 +64,9 @@ export function CustomerLedger({ customer, header }: CustomerLedgerProps): React
         <>
           {header}
           <OtherDivisionsRow ledger="customer" subjectId={id} formatTotal={formatAmount} />
-          {!hasNoEntries && (
+          {hasNoEntries ? (
+            openingDebtRow
+          ) : (
             <SegmentedControl
               label={t('customers.filterLabel')}
               options={FILTERS.map((value) => ({ value, label: t(`customers.filters.${value}`) }))}
@@ -85,7 +87,7 @@ export function CustomerLedger({ customer, header }: CustomerLedgerProps): React
           />
         )
       }
-      footer={openingDebtRow}
+      footer={!hasNoEntries && openingDebtRow}
     />
   );
 }

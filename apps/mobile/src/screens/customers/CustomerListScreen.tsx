@@ -34,7 +34,7 @@ function DebtTotals({ customers }: { customers: CustomerWithDebt[] }): ReactElem
     <Columns>
       <MetricCard
         {...ENTITY_ICONS.customer}
-        label={t('home.customersOwe')}
+        label={t('customers.totalDebt')}
         value={formatAmount(owedAmount)}
       />
       <MetricCard

@@ -4,6 +4,8 @@ import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from '../../components/forms/TextField';
+import { Stack } from '../../components/layout/Stack';
+import { Notice } from '../../components/states/Notice';
 import { useCustomers } from '../../hooks/data/useCustomers';
 
 /** Points out another customer whose name reads the same, in either alphabet. Namesakes can still be saved. */
@@ -23,11 +25,11 @@ export function CustomerNameField<Values extends FieldValues, Fields>({
   );
   const existingName = namesBySearchText.get(normalizeSearchText(typedName));
   return (
-    <TextField
-      {...fieldProps}
-      autoCapitalize="words"
-      autoCorrect={false}
-      hint={existingName && t('customers.duplicateName', { name: existingName })}
-    />
+    <Stack gap="sm">
+      <TextField {...fieldProps} autoCapitalize="words" autoCorrect={false} />
+      {existingName !== undefined && (
+        <Notice tone="warning" message={t('customers.duplicateName', { name: existingName })} />
+      )}
+    </Stack>
   );
 }

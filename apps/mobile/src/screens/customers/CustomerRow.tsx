@@ -35,6 +35,7 @@ export function CustomerRow({ customer, debtAge }: CustomerRowProps): ReactEleme
       tone={active ? 'info' : 'textSecondary'}
       title={name}
       subtitle={joinDetails([!active && t('records.inactive'), debtAge ? describeAge(debtAge) : phoneNumber])}
+      lineCount={2}
       value={formatAmount(Math.abs(debt))}
       valueTone={debt < 0 ? 'positive' : undefined}
       caption={debt < 0 ? t('terms.advance') : undefined}
