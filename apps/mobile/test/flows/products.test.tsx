@@ -10,6 +10,7 @@ import {
   tap,
   waitForFigure,
 } from '../support/renderApp';
+import { waitForInputValue } from '../support/workFlows';
 
 const FOREMAN_PERMISSIONS = { quarry: { create: true, edit: true } };
 
@@ -136,6 +137,34 @@ describe('the adjustment form', () => {
     await startWriteOff('20');
 
     await waitForFigure('Stock after', '8.5 t');
+  });
+
+  it('shows the stock in the unit of the quantity', async () => {
+    await openPowder();
+
+    await tap('Adjust stock');
+
+    expect(await screen.findByText('In stock 360 bags')).toBeOnTheScreen();
+  });
+
+  it('clears a suggested reason that does not suit the new action', async () => {
+    await openPowder();
+    await startWriteOff('20');
+    await tap('Spoiled or lost');
+
+    await tap('Add');
+
+    await waitForInputValue('Reason', '');
+  });
+
+  it('keeps a typed reason when the action changes', async () => {
+    await openPowder();
+    await startWriteOff('20');
+    await fill('Reason', 'Scale error');
+
+    await tap('Add');
+
+    await waitForInputValue('Reason', 'Scale error');
   });
 
   it('requires a reason', async () => {

@@ -1,9 +1,10 @@
 import { ADJUSTMENT_MODES, getAllowedUnits, type AdjustmentMode, type Unit } from '@toshdaftar/domain';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipScroller } from '../../components/basics/Chip';
+import { Chip, ChipGroup } from '../../components/basics/Chip';
 import { EntryFormLoader, type EntryFormData } from '../../components/entries/EntryFormLoader';
 import { EntryFormFrame } from '../../components/entries/EntryFormScreen';
 import { SegmentField } from '../../components/forms/ChoiceFields';
@@ -28,30 +29,40 @@ const SUGGESTED_REASONS = {
   count: ['stocktake', 'survey'],
 } as const satisfies Record<AdjustmentMode, readonly string[]>;
 
+function listSuggestedReasons(mode: AdjustmentMode, t: TFunction): string[] {
+  return SUGGESTED_REASONS[mode].map((key) => t(`products.adjustment.reasons.${key}`));
+}
+
 function ReasonField({ form, mode }: { form: AdjustmentForm; mode: AdjustmentMode }): ReactElement {
   const { t } = useTranslation();
-  const reasons = SUGGESTED_REASONS[mode].map((key) => t(`products.adjustment.reasons.${key}`));
+  const currentReason = useWatch({ control: form.control, name: 'reason' });
   return (
     <Stack gap="sm">
       <TextField control={form.control} name="reason" label={t('terms.fields.reason')} />
-      <ChipScroller>
-        {reasons.map((reason) => (
+      <ChipGroup>
+        {listSuggestedReasons(mode, t).map((reason) => (
           <Chip
             key={reason}
-            role="button"
             label={reason}
+            isSelected={reason === currentReason}
             onPress={() => setFormValue(form, 'reason', reason)}
           />
         ))}
-      </ChipScroller>
+      </ChipGroup>
     </Stack>
   );
 }
 
-function AdjustmentQuantityField({ form }: { form: AdjustmentForm }): ReactElement {
+interface AdjustmentQuantityFieldProps {
+  form: AdjustmentForm;
+  product: ProductWithStock | undefined;
+}
+
+function AdjustmentQuantityField({ form, product }: AdjustmentQuantityFieldProps): ReactElement {
   const { control } = form;
   const { t } = useTranslation();
   const { getUnitSymbol } = useFormatters();
+  const { describeStock } = useStockText();
   const [mode, unit, bagKg, density] = useWatch({ control, name: ['mode', 'unit', 'bagKg', 'density'] });
   const units = getAllowedUnits({ bagKg, density });
   const selectUnit = (chosenUnit: Unit): void => setFormValue(form, 'unit', chosenUnit);
@@ -60,6 +71,8 @@ function AdjustmentQuantityField({ form }: { form: AdjustmentForm }): ReactEleme
       control={control}
       name="qty"
       label={t(mode === 'count' ? 'products.adjustment.countedStock' : 'terms.fields.quantity')}
+      // A count has the stock of its own date in `CountComparison`.
+      hint={product && mode !== 'count' ? describeStock(product, unit, { bagKg, density }) : undefined}
       suffix={units.length === 1 ? getUnitSymbol(unit) : undefined}
       trailingButton={units.length > 1 && <UnitSelect units={units} value={unit} onChange={selectUnit} />}
     />
@@ -83,6 +96,13 @@ function AdjustmentEditor({ data, initialProducts, initialProductId }: Adjustmen
   const previewProps = productId === null ? null : { control, productId, entryId: data.id };
   const productOptions = getSelectableRecords(products, [productId]).map(buildProductOption);
 
+  const clearUnsuitableReason = (newMode: AdjustmentMode): void => {
+    const reason = form.getValues('reason');
+    const isSuggestedFor = (option: AdjustmentMode): boolean =>
+      listSuggestedReasons(option, t).includes(reason);
+    if (isSuggestedFor(mode) && !isSuggestedFor(newMode)) setFormValue(form, 'reason', '');
+  };
+
   return (
     <EntryFormFrame
       form={form}
@@ -98,7 +118,6 @@ function AdjustmentEditor({ data, initialProducts, initialProductId }: Adjustmen
         options={productOptions}
         recentValues={[data.entry?.productId ?? initialProductId ?? null]}
         chipCount={1}
-        hint={productOptions.find(({ value }) => value === productId)?.caption}
         onSelect={applyProduct}
       />
       <SegmentField
@@ -106,8 +125,9 @@ function AdjustmentEditor({ data, initialProducts, initialProductId }: Adjustmen
         name="mode"
         label={t('products.adjustment.mode')}
         options={ADJUSTMENT_MODES.map((value) => ({ value, label: t(`products.adjustment.modes.${value}`) }))}
+        onSelect={clearUnsuitableReason}
       />
-      <AdjustmentQuantityField form={form} />
+      <AdjustmentQuantityField form={form} product={products.find(({ id }) => id === productId)} />
       {mode === 'count' && previewProps && <CountComparison {...previewProps} />}
       <ReasonField form={form} mode={mode} />
     </EntryFormFrame>

@@ -29,10 +29,11 @@ function MovementRow({
   const { formatQuantity, formatSignedQuantity, formatShortDate } = useFormatters();
   const isInput = entry.inputProductId === productId;
   const counterpartId = isInput ? entry.productId : customerId;
+  const kindLabel = t(kind === 'adjustment' ? 'products.adjustment.title' : `terms.kinds.${kind}`);
   return (
     <EntryRow
       entry={entry}
-      title={isInput ? t('products.usedInProduction') : t(`terms.kinds.${kind}`)}
+      title={isInput ? t('products.usedInProduction') : kindLabel}
       subtitle={joinDetails([
         formatShortDate(entry.date),
         counterpartId && names[counterpartId],
@@ -87,7 +88,7 @@ function ServiceSaleRow({ entry }: { entry: LedgerEntry }): ReactElement {
   const { date, qty, unit } = entry;
   const { formatQuantity, formatShortDate } = useFormatters();
   const quantity = qty !== null && unit !== null && formatQuantity(qty, unit);
-  return <EntryRow entry={entry} subtitle={joinDetails([formatShortDate(date), quantity])} />;
+  return <EntryRow entry={entry} subtitle={joinDetails([formatShortDate(date), quantity])} lineCount={2} />;
 }
 
 /** A service has no stock to move, so its sales are listed instead. */

@@ -14,6 +14,7 @@ import { TextField } from '../../components/forms/TextField';
 import { Columns } from '../../components/layout/Columns';
 import { Stack } from '../../components/layout/Stack';
 import { RecordFormLoader, type RecordFormData } from '../../components/records/RecordFormLoader';
+import { FieldRow } from '../../components/work/FieldRow';
 import { useProduct, type ProductWithStock } from '../../hooks/data/useProducts';
 import { useRecordUsage } from '../../hooks/data/useRecordUsage';
 import { useSession } from '../../hooks/data/useSession';
@@ -54,7 +55,7 @@ function OpeningStockFields({ control }: SectionProps): ReactElement | null {
   const [unit, isService] = useWatch({ control, name: ['unit', 'isService'] });
   if (isService || getCreatableDivisions(business, member, 'adjustment').length === 0) return null;
   return (
-    <Columns>
+    <FieldRow minWidths={[150, 150]}>
       <NumberField
         control={control}
         name="openingStock"
@@ -63,7 +64,7 @@ function OpeningStockFields({ control }: SectionProps): ReactElement | null {
         suffix={getUnitSymbol(unit)}
       />
       <DateField control={control} name="openingDate" label={t('products.openingDate')} />
-    </Columns>
+    </FieldRow>
   );
 }
 

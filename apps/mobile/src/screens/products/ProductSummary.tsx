@@ -25,7 +25,7 @@ export function ProductSummary({ product }: { product: ProductWithStock }): Reac
   const isBelowZero = stock !== null && stock < 0;
 
   const details = [
-    { label: t('products.inBags'), value: describeBags(product) },
+    { label: t('terms.fields.quantity'), value: describeBags(product) },
     {
       label: t('terms.fields.bagKg'),
       value: bagKg !== null && `${formatNumber(bagKg)} ${t('terms.kilogram')}`,
