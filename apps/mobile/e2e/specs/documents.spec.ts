@@ -57,6 +57,7 @@ test('a Russian statement made offline includes a pending payment and says so', 
   await phone.tap('Save');
 
   await phone.tap('Statement');
+  await phone.tap('English');
   await phone.tap('Русский');
   const statement = await openSharedDocument(phone);
 

@@ -28,6 +28,7 @@ describe('a document screen', () => {
   it('writes the document in the chosen language and leaves the app in its own', async () => {
     const phone = await openPayslip();
 
+    await tap('English');
     await tap('Русский');
     const { html } = await shareDocument(phone);
 
@@ -52,6 +53,20 @@ describe('a document screen', () => {
     await tap('Share PDF');
 
     expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
+  });
+});
+
+describe('the statement screen', () => {
+  it('shows a negative opening debt as an advance', async () => {
+    const phone = createPhone();
+    phone.api.addRecord('customer', { name: 'Anvar', openingDebt: -500_000 });
+    await startSignedIn(phone);
+    await openFromMore('Customers');
+    await tap('Anvar');
+
+    await tap('Statement');
+
+    await waitForFigure('Customer’s advance on 15.04.2026', 'Opening advance500 000');
   });
 });
 

@@ -12,11 +12,13 @@ import {
 import { useTextContext } from '../../documents/useTextContext';
 import { useDeliveryNote } from '../../hooks/data/useDocuments';
 import type { ScreenProps } from '../../navigation/types';
+import { usePriceText } from '../sales/usePriceText';
 import { DocumentScreen } from './DocumentScreen';
 
 export function DeliveryNoteScreen({ route }: ScreenProps<'DeliveryNote'>): ReactElement {
   const context = useTextContext();
   const { t, formatAmount, formatQuantity, currencyLabel } = context;
+  const { formatUnitPrice } = usePriceText();
   const title = t('entries.deliveryNote');
 
   return (
@@ -35,7 +37,7 @@ export function DeliveryNoteScreen({ route }: ScreenProps<'DeliveryNote'>): Reac
             unit={currencyLabel}
             details={[
               { label: t('terms.fields.quantity'), value: formatQuantity(note.qty, note.unit) },
-              { label: t('terms.fields.price'), value: formatAmount(note.price) },
+              { label: t('terms.fields.price'), value: formatUnitPrice(note.price, note.unit) },
             ]}
           />
           <RowGroup>

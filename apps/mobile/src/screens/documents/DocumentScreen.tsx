@@ -3,8 +3,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/basics/Button';
-import { SegmentedControl } from '../../components/basics/SegmentedControl';
-import { Field } from '../../components/forms/Field';
+import { ButtonRow } from '../../components/basics/ButtonRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import type { ScreenHeaderProps } from '../../components/layout/ScreenHeader';
@@ -18,8 +17,8 @@ import { useSession } from '../../hooks/data/useSession';
 import { useToday } from '../../hooks/data/useToday';
 import { useDevice } from '../../hooks/useDevice';
 import { useLanguage } from '../../hooks/useLanguage';
-import { LANGUAGE_OPTIONS } from '../../i18n/createI18n';
 import { createFormatters } from '../../i18n/formatters';
+import { DocumentLanguageButton } from './DocumentLanguageButton';
 
 interface DocumentScreenProps<Data> extends ScreenHeaderProps, PropsWithChildren, DocumentData {
   /** Called on Share. */
@@ -56,20 +55,14 @@ export function DocumentScreen<Data extends DocumentData>(props: DocumentScreenP
         {children}
       </ScrollContent>
       <ScreenFooter>
-        <Field name="language" label={t('documents.language')}>
-          <SegmentedControl
-            label={t('documents.language')}
-            options={LANGUAGE_OPTIONS}
-            value={language}
-            onChange={setLanguage}
+        <ButtonRow>
+          <DocumentLanguageButton value={language} onChange={setLanguage} />
+          <Button
+            label={t('documents.share')}
+            isLoading={isRunning || isOutdated}
+            onPress={() => runAction({ run: shareDocument })}
           />
-        </Field>
-        <Button
-          icon="share-outline"
-          label={t('documents.share')}
-          isLoading={isRunning || isOutdated}
-          onPress={() => runAction({ run: shareDocument })}
-        />
+        </ButtonRow>
       </ScreenFooter>
     </Screen>
   );

@@ -48,7 +48,14 @@ function StatementCard({ statement }: { statement: StatementSummary }): ReactEle
       unit={currencyLabel}
       tone={statement.closingDebt < 0 ? 'positive' : undefined}
       details={[
-        { label: t('documents.statement.openingDebt'), value: formatAmount(statement.openingDebt) },
+        {
+          label: t(
+            statement.openingDebt < 0
+              ? 'documents.statement.openingAdvance'
+              : 'documents.statement.openingDebt',
+          ),
+          value: formatAmount(Math.abs(statement.openingDebt)),
+        },
         { label: t('documents.statement.sold'), value: formatAmount(statement.soldAmount) },
         { label: t('documents.statement.paid'), value: formatAmount(statement.paidAmount) },
       ]}
