@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHiddenTotal, type HiddenTotalLedger } from '../../hooks/data/useHiddenTotal';
-import { ListRow } from '../lists/ListRow';
+import { DetailRow } from '../lists/DetailRow';
 import { RowGroup } from '../lists/RowGroup';
 
 interface OtherDivisionsRowProps {
@@ -22,13 +22,7 @@ export function OtherDivisionsRow({
   if (total === null) return null;
   return (
     <RowGroup>
-      <ListRow
-        icon="albums-outline"
-        tone="textSecondary"
-        title={t('terms.otherDivisions')}
-        lineCount={2}
-        value={formatTotal(total)}
-      />
+      <DetailRow label={t('terms.otherDivisions')} value={formatTotal(total)} />
     </RowGroup>
   );
 }

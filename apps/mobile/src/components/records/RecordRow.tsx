@@ -15,8 +15,9 @@ export function RecordRow({ record, ...rowProps }: ListRowProps & { record: RowS
     return (
       <ListRow
         {...rowProps}
-        subtitle={describeFailure(record.rejection)}
-        lineCount={3}
+        subtitle={undefined}
+        footnote={describeFailure(record.rejection)}
+        lineCount={2}
         isValueExcluded={!record.isCounted}
         caption={undefined}
         badge={<SyncBadge status="rejected" />}
