@@ -44,6 +44,30 @@ test('customers and search', async ({ phone, owner, capture, t }) => {
   await capture('customers-form');
 });
 
+test('a customer with an opening advance, who is then deleted', async ({ phone, emptyOwner, capture, t }) => {
+  const customer = await emptyOwner.addRecord('customer', {
+    name: 'Anvar aka',
+    phoneNumber: '+998 00 456 78 90',
+    note: 'Tungi smenada ham yuk oladi',
+    openingDebt: -999_999_999_999,
+  });
+  await phone.signIn(emptyOwner);
+  await phone.openFromMore(t('more.customers'));
+  await phone.tap(customer.name);
+  await phone.getByText(t('customers.openingAdvance')).scrollIntoViewIfNeeded();
+  await capture('customers-detail-opening-advance');
+  await phone.tap(t('customers.statement'));
+  await expect(phone.getByText(t('documents.statement.openingAdvance'))).toBeVisible();
+  await capture('documents-statement-advance');
+  await phone.goBack();
+
+  await phone.setAirplaneMode(true);
+  await emptyOwner.callApi('DELETE', `/customers/${customer.id}`);
+  await phone.setAirplaneMode(false);
+  await phone.getByText(t('records.deletedNotice')).scrollIntoViewIfNeeded();
+  await capture('customers-detail-deleted');
+});
+
 test('the first customers of a business', async ({ phone, emptyOwner, capture, t }) => {
   const accountant = await emptyOwner.addStaff({ enterprise: { create: true, export: true } });
   await phone.signIn(accountant);

@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import { expect, test } from '../support/demoFixtures';
 
+const LANGUAGE_NAMES = { en: 'English', ru: 'Русский', uz: 'Oʻzbekcha' };
+
 /** Shares the open document and prints it to `screenshots/<language>/<name>.pdf`. */
 async function printDocument({ phone, language, t }, name) {
   const { bytes } = await phone.captureSharedFile(() => phone.tap(t('documents.share')));
@@ -21,6 +23,8 @@ test('the three documents', async ({ phone, owner, capture, language, t }) => {
   await phone.tap(t('entries.deliveryNote'));
   await printDocument(fixtures, 'documents-delivery-note');
   await capture('documents-delivery-note');
+  await phone.tap(LANGUAGE_NAMES[language]);
+  await capture('documents-language-sheet');
 
   await phone.restartApp();
   await phone.openFromMore(t('more.workers'));

@@ -5,6 +5,9 @@ test('products', async ({ phone, owner, capture, t }) => {
   await phone.openFromMore(t('more.products'));
   await expect(phone.getRow('Mikrokalsit')).toBeVisible();
   await capture('products-list');
+  await phone.fill(t('products.search'), 'xyz');
+  await capture('products-no-match');
+  await phone.tap(t('common.clearFilter'));
   await phone.tap(t('records.new.product'));
   await capture('products-form');
   await phone.getByRole('textbox', t('products.maxPrice')).scrollIntoViewIfNeeded();
@@ -33,9 +36,32 @@ test('products', async ({ phone, owner, capture, t }) => {
   await capture('products-adjustment-count');
   await phone.setAirplaneMode(true);
   await phone.tap(t('products.adjustment.modes.writeOff'));
+  await phone.tap(t('products.adjustment.reasons.spoiled'));
+  await capture('products-adjustment-write-off');
   await phone.tap(t('common.save'));
   await expect(phone.getByText(t('products.belowZeroNotice'))).toBeVisible();
   await capture('products-detail-below-zero');
+});
+
+test('a service that is deactivated and deleted', async ({ phone, emptyOwner, capture, t }) => {
+  await emptyOwner.addRecord('product', { name: 'Qum', unit: 't' });
+  await emptyOwner.addRecord('product', { name: 'Yuk tashish', unit: 't', tracksStock: false });
+  await phone.signIn(emptyOwner);
+  await phone.openFromMore(t('more.products'));
+  await phone.tap('Yuk tashish');
+  await phone.tap(t('records.actions'));
+  await capture('products-menu');
+  await phone.tap(t('records.deactivate'));
+  await expect(phone.getByText(t('records.inactiveNotice'))).toBeVisible();
+  await capture('products-detail-deactivated');
+  await phone.goBack();
+  await capture('products-list-deactivated');
+
+  await phone.tap(t('records.showInactive', { count: 1 }));
+  await phone.tap('Yuk tashish');
+  await phone.tap(t('records.actions'));
+  await phone.tap(t('common.delete'));
+  await capture('products-delete-dialog');
 });
 
 test('settings', async ({ phone, owner, capture, t }) => {
@@ -55,7 +81,11 @@ test('settings', async ({ phone, owner, capture, t }) => {
   await phone.tap(/^Mikrokalsit/);
   await expect(phone.getByRole('textbox', t('products.minPrice'))).toBeVisible();
   await capture('settings-price-limits');
+  await phone.fill(t('products.maxPrice'), '1');
+  await phone.tap(t('common.save'));
+  await capture('settings-price-limits-error');
   await phone.goBack();
+  await phone.tap(t('common.discardConfirm'));
   await phone.setAirplaneMode(true);
   await phone.tap(t('settings.tariffs'));
   await capture('settings-tariffs-offline');
@@ -82,7 +112,6 @@ test('lists and settings of an empty business', async ({ phone, emptyOwner, capt
   await phone.signIn(emptyOwner);
   const screens = [
     ['more.products', 'products.emptyTitle', 'products-empty'],
-    ['more.customers', 'customers.emptyTitle', 'customers-empty'],
     ['more.settings', 'settings.noProducts', 'settings-empty'],
   ];
   for (const [titleKey, textKey, name] of screens) {

@@ -50,7 +50,8 @@ test('a foreman’s sale that is repeated offline and rejected', async ({ phone,
   await phone.tap(CUSTOMER_NAME);
   await phone.setAirplaneMode(false);
   await expect(phone.getRow(t('queue.rejected'))).toBeVisible();
-  await capture('customers-detail-foreman');
+  await phone.getByText(t('terms.otherDivisions')).scrollIntoViewIfNeeded();
+  await capture('customers-detail-rejected-sale');
 
   await phone.getRow(t('queue.rejected')).click();
   await phone.tap(t('queue.fix'));

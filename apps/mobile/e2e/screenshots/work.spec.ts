@@ -35,6 +35,8 @@ test('sale form and quarry tab of a foreman', async ({ phone, foreman, capture, 
 
   await startGravelSale(phone, t);
   await capture('sale-form');
+  await phone.getByText(t('terms.entities.customer')).scrollIntoViewIfNeeded();
+  await capture('sale-form-top');
   await phone.fill(t('terms.fields.price'), '95000');
   await phone.tap(t('sales.save'));
   await expect(phone.getByRole('alert')).toBeVisible();
@@ -54,14 +56,24 @@ test('work forms and tabs of the owner', async ({ phone, owner, capture, t }) =>
   await phone.openTab(t('terms.divisions.quarry'));
   await expect(phone.getByText(t('quarry.extracted'))).toBeVisible();
   await capture('quarry');
+  await phone.tap(t('sales.filter'));
+  await capture('quarry-filtered');
+  await phone.tap(t('common.all'));
 
   await startGravelSale(phone, t);
   await capture('sale-form-owner');
   await phone.tap(t('sales.paymentModes.part_paid'));
   await phone.fill(t('sales.paidPart'), '500000');
   await capture('sale-form-part-paid');
+  await phone.fill(t('sales.paidPart'), '5000000');
+  await phone.tap(t('sales.save'));
+  await expect(phone.getByRole('alert')).toBeVisible();
+  await capture('sale-form-part-paid-error');
+  await phone.fill(t('sales.paidPart'), '500000');
   await phone.tap(t('common.showAllOf', { label: t('terms.fields.workers') }));
   await capture('sale-worker-sheet');
+  await phone.fill(t('workers.search'), 'xyz');
+  await capture('sale-worker-sheet-no-match');
   await phone.tap(t('common.done'));
   await phone.tap(t('common.showAllOf', { label: t('terms.entities.product') }));
   await capture('sale-product-sheet');
@@ -106,6 +118,19 @@ test('work forms and tabs of the owner', async ({ phone, owner, capture, t }) =>
   await phone.fill(t('terms.fields.tonnes'), '34,875');
   await phone.tap(t('crusher.addInput'));
   await capture('production-form-stone');
+  await phone.fill(t('terms.fields.bagKg'), '0');
+  await phone.fill(t('terms.fields.tonnes'), '0');
+  await phone.tap(t('common.save'));
+  await capture('production-form-weight-errors');
+  await leaveChangedForm(phone, t);
+
+  await phone.openNewEntry('sale');
+  await phone.tap(t('entries.chooseCustomer'));
+  await capture('sale-customer-sheet');
+  await chooseInSheet(phone, t, 'Rangli');
+  await phone.tap(/^Mikrokalsit/);
+  await phone.fill(t('terms.fields.quantity'), '1400');
+  await capture('sale-form-bags');
 });
 
 test('work forms and tabs of a new business', async ({ phone, emptyOwner, capture, t }) => {
@@ -113,8 +138,6 @@ test('work forms and tabs of a new business', async ({ phone, emptyOwner, captur
   await phone.openTab(t('terms.divisions.quarry'));
   await expect(phone.getByText(t('quarry.emptyMessage'))).toBeVisible();
   await capture('quarry-empty');
-  await phone.tap(t('quarry.operations.blasting'));
-  await capture('quarry-no-match');
   await phone.openNewEntry('sale');
   await phone.tap(t('sales.save'));
   await capture('sale-form-errors');
@@ -123,5 +146,6 @@ test('work forms and tabs of a new business', async ({ phone, emptyOwner, captur
   await phone.openTab(t('terms.divisions.crusher'));
   await capture('crusher-empty');
   await phone.openNewEntry('production');
+  await phone.getByText(t('workerPicker.emptyMessage')).scrollIntoViewIfNeeded();
   await capture('production-form-empty');
 });
