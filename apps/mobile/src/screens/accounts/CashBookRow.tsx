@@ -67,7 +67,9 @@ const useStyles = createThemedStyles((colors) => ({
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.sm,
+    justifyContent: 'space-between',
+    rowGap: SPACING.sm,
+    columnGap: SPACING.lg,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
     // One less than the card's radius, which includes its border.
@@ -76,5 +78,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
   },
   // Equal widths keep the columns of all days aligned. A longer figure widens its own.
-  figure: { minWidth: '31%' },
+  figure: { minWidth: '29%' },
 }));

@@ -39,6 +39,7 @@ function LoanEntryRow({ entry }: { entry: ListedEntry }): ReactElement {
       entry={entry}
       title={entry.kind === 'loan_in' ? t('loans.receiptTitle') : partName}
       subtitle={joinDetails([entry.accountId && names[entry.accountId], entry.note])}
+      lineCount={2}
       caption={formatShortDate(entry.date)}
     />
   );

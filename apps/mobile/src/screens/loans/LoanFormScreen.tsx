@@ -9,7 +9,6 @@ import { MoneyField, NumberField } from '../../components/forms/NumberField';
 import { TextField } from '../../components/forms/TextField';
 import { useAppForm } from '../../components/forms/useAppForm';
 import type { SubmitFields } from '../../components/forms/useFormSubmission';
-import { Columns } from '../../components/layout/Columns';
 import { RecordFormLoader, type RecordFormData } from '../../components/records/RecordFormLoader';
 import { getSelectableRecords } from '../../components/records/selectableRecords';
 import { combineQueries } from '../../components/states/QueryContent';
@@ -103,10 +102,8 @@ function LoanForm({ data, receipts, accounts }: LoanFormProps): ReactElement {
         label={t('loans.principal')}
         hint={loan ? undefined : t('loans.principalHint')}
       />
-      <Columns>
-        <NumberField control={control} name="ratePct" label={t('loans.rate')} suffix="%" placeholder="0" />
-        <DateField control={control} name="startDate" label={t('loans.startDate')} />
-      </Columns>
+      <NumberField control={control} name="ratePct" label={t('loans.rate')} suffix="%" placeholder="0" />
+      <DateField control={control} name="startDate" label={t('loans.startDate')} />
       {receipts.length === 0 && hasGrant(member, 'enterprise', 'create') && (
         <NewReceiptFields control={control} />
       )}

@@ -48,9 +48,7 @@ export function ExpenseBars({ report, maxCount }: ExpenseBarsProps): ReactElemen
             style={styles.row}
           >
             <View style={styles.texts}>
-              <AppText numberOfLines={1} style={styles.label}>
-                {label}
-              </AppText>
+              <AppText style={styles.label}>{label}</AppText>
               <AppText variant="amount">{formatAmount(amount)}</AppText>
             </View>
             <View aria-hidden>
@@ -70,6 +68,6 @@ export function ExpenseBars({ report, maxCount }: ExpenseBarsProps): ReactElemen
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   row: { minHeight: SIZES.touchTarget, gap: 6, paddingVertical: SPACING.sm },
-  texts: { flexDirection: 'row', gap: SPACING.md },
-  label: { flex: 1 },
+  texts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACING.md },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -47,6 +47,7 @@ function WorkRow({ entry, lines }: { entry: ListedEntry; lines: readonly WageLin
           ? `${describeWorkQuantity(sharedTotal, context)} / ${sharedTotal.workerCount}`
           : t(`terms.divisions.${entry.division}`),
       ])}
+      lineCount={2}
       value={share ? describeWorkQuantity(share, context) : undefined}
       valueTone={undefined}
       caption={share ? undefined : t('workers.noShare')}

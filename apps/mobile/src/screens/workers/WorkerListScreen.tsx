@@ -60,6 +60,7 @@ function AttendanceLink(): ReactElement | null {
         tone="accentText"
         title={t('attendance.mark')}
         subtitle={t('attendance.markHint')}
+        lineCount={2}
         onPress={() => navigate('AttendanceForm')}
       />
     </RowGroup>
