@@ -96,7 +96,8 @@ export function ChipScroller({ children, background = 'background' }: ChipScroll
         <LinearGradient
           colors={[`${color}00`, color]}
           start={{ x: 0, y: 0 }}
-          end={{ x: 0.6, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          locations={[0, 0.6]}
           style={styles.scrollHint}
         >
           <Icon name="chevron-forward" size={16} />
@@ -131,7 +132,7 @@ const useStyles = createThemedStyles((colors) => ({
     top: 0,
     right: 0,
     bottom: 0,
-    width: 40,
+    width: 44,
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: 2,

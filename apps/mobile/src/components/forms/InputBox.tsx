@@ -115,19 +115,18 @@ export function SelectBox(props: SelectBoxProps): ReactElement {
       style={[styles.box, hasError && styles.invalid, isDisabled && styles.disabled]}
     >
       {icon && <Icon name={icon} size={18} />}
-      <AppText
-        variant="input"
-        tone={value === undefined ? 'textSecondary' : 'textPrimary'}
-        numberOfLines={1}
-        style={styles.value}
-      >
-        {value ?? placeholder}
-      </AppText>
-      {caption === undefined ? (
-        <Icon name={isDisabled ? 'lock-closed-outline' : 'chevron-down'} size={16} />
-      ) : (
-        <AppText variant="secondary">{caption}</AppText>
-      )}
+      <View style={styles.texts}>
+        <AppText
+          variant="input"
+          tone={value === undefined ? 'textSecondary' : 'textPrimary'}
+          numberOfLines={1}
+          style={styles.value}
+        >
+          {value ?? placeholder}
+        </AppText>
+        {caption !== undefined && <AppText variant="secondary">{caption}</AppText>}
+      </View>
+      {caption === undefined && <Icon name={isDisabled ? 'lock-closed-outline' : 'chevron-down'} size={16} />}
     </Touchable>
   );
 }
@@ -159,5 +158,14 @@ const useStyles = createThemedStyles((colors) => ({
   },
   numeric: { fontFamily: FONTS.semiBold, fontVariant: ['tabular-nums'] },
   multiline: { minHeight: 80, paddingVertical: SPACING.md, textAlignVertical: 'top' },
-  value: { flex: 1 },
+  // The caption moves under the value when the two do not fit on one line.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  value: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -91,7 +91,8 @@ const styles = StyleSheet.create({
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.sm,
+    rowGap: SPACING.sm,
+    columnGap: SPACING.md,
     paddingTop: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: getTint(COLORS.dark.textPrimary),

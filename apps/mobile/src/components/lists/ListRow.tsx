@@ -12,7 +12,7 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   subtitle?: string;
   /** A line under both the texts and the figures. It is never truncated. */
   footnote?: string;
-  /** How many lines the title and the subtitle may each take before they are truncated. */
+  /** How many lines the title and the subtitle may each take before they are truncated: 1, or 2 for a title alone. */
   lineCount?: number;
   icon?: IconName;
   tone?: Tone;
@@ -30,19 +30,9 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const {
-    title,
-    subtitle,
-    lineCount = 1,
-    icon,
-    tone = 'info',
-    value,
-    caption,
-    badge,
-    accessory,
-    onPress,
-  } = props;
+  const { title, subtitle, icon, tone = 'info', value, caption, badge, accessory, onPress } = props;
   const hasFigures = Boolean(value || caption || badge);
+  const lineCount = props.lineCount ?? (subtitle || hasFigures ? 1 : 2);
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}

@@ -15,19 +15,20 @@ export function RowFrame({ children, isFirst, isLast }: PropsWithChildren<RowPos
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // Padding stands in for the missing top border. FlashList ignores a height difference of one point and would leave a gap.
+  // The line between rows is a top border: at fractional heights FlashList overlaps the bottom edge of a row.
+  // Padding stands in for the missing bottom border. FlashList ignores a height difference of one point and would leave a gap.
   frame: {
     borderWidth: 1,
-    borderTopWidth: 0,
-    paddingTop: 1,
+    borderBottomWidth: 0,
+    paddingBottom: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  first: {
-    borderTopWidth: 1,
-    paddingTop: 0,
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
+  first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  last: {
+    borderBottomWidth: 1,
+    paddingBottom: 0,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
   },
-  last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
 }));

@@ -147,7 +147,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inputBorder,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs, paddingLeft: GUTTER },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  title: { flex: 1, marginVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
 }));

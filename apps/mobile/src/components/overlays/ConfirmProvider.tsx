@@ -127,7 +127,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.backdrop,
   },
   dialog: {
-    maxHeight: '80%',
+    maxHeight: '90%',
     gap: SPACING.sm,
     padding: 20,
     borderRadius: RADII.sheet,

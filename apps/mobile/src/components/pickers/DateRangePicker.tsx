@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useSheet } from '../../hooks/useSheet';
 import { Field } from '../forms/Field';
 import { SelectBox } from '../forms/InputBox';
-import { Columns } from '../layout/Columns';
+import { FieldRow } from '../work/FieldRow';
 import { DateSheet } from './DateSheet';
 
 interface DateRangePickerProps {
@@ -37,9 +37,9 @@ function RangeEndPicker(props: DateRangePickerProps & { end: keyof DateRange }):
 /** A first and a last date. Picking one moves the other if needed, so the range is always valid. */
 export function DateRangePicker(props: DateRangePickerProps): ReactElement {
   return (
-    <Columns>
+    <FieldRow minWidths={[140, 140]}>
       <RangeEndPicker {...props} end="fromDate" />
       <RangeEndPicker {...props} end="toDate" />
-    </Columns>
+    </FieldRow>
   );
 }

@@ -11,6 +11,9 @@ import { Icon } from '../basics/Icon';
 import type { IconAppearance } from '../basics/IconTile';
 import { Touchable } from '../basics/Touchable';
 
+/** The banner does not scroll away, so it grows no more than the header above it. */
+const MAX_TEXT_SCALE = 1.1;
+
 function useConnectionProblem(): string | null {
   const { t } = useTranslation();
   const { isOnline, isServerReachable, errorCode } = useSyncStatus();
@@ -62,7 +65,7 @@ export function SyncBanner(): ReactElement | null {
       style={[styles.banner, { backgroundColor: getTint(colors[tone]) }]}
     >
       <Icon name={icon} tone={tone} size={18} />
-      <AppText variant="badge" tone={tone} style={styles.text}>
+      <AppText variant="badge" tone={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
         {text}
       </AppText>
       {canOpenQueue && <Icon name="chevron-forward" tone={tone} size={16} />}

@@ -11,7 +11,7 @@ export function Wordmark(): ReactElement {
   return (
     <View style={styles.wordmark}>
       <Logo />
-      <AppText role="heading" variant="summary" style={styles.name}>
+      <AppText role="heading" variant="summary" allowFontScaling={false} style={styles.name}>
         Toshdaftar
       </AppText>
       <AppText variant="label" tone="accentText" style={styles.tagline}>

@@ -15,10 +15,10 @@ const MAX_LINE_COUNT = 3;
 export function ValueLine({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
   return (
     <View style={styles.line}>
-      <AppText variant="secondary" style={styles.text}>
+      <AppText variant="secondary" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="control" numberOfLines={MAX_LINE_COUNT} style={styles.text}>
+      <AppText variant="control" numberOfLines={MAX_LINE_COUNT} style={styles.value}>
         {children}
       </AppText>
     </View>
@@ -54,6 +54,7 @@ export function ChangeLine({ change, isEdit }: { change: FieldChange; isEdit: bo
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
-  text: { flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  label: { flexShrink: 1 },
+  value: { flexShrink: 1, marginLeft: 'auto' },
 });

@@ -115,7 +115,7 @@ function NegativeStockRow({ problem: { entityId }, month }: ProblemRowProps): Re
         stock !== undefined && stockUnit && formatQuantity(stock, stockUnit),
         product?.name,
       ])}
-      lineCount={2}
+      lineCount={3}
       onPress={() => openDetail('product', entityId)}
     />
   );
@@ -131,7 +131,7 @@ function OtherPhoneRow({ problem: { entityId: uid } }: ProblemRowProps): ReactEl
         tone="negative"
         title={t('periods.problems.otherPhone')}
         subtitle={useRecordNames()[uid]}
-        lineCount={2}
+        lineCount={3}
         onPress={() => navigation.navigate('StaffDetail', { uid })}
       />
       <AppText variant="secondary" style={styles.underRow}>

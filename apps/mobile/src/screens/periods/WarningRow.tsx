@@ -44,5 +44,5 @@ export function WarningRow({ warning: { code, entityId }, month }: WarningRowPro
     }
   };
 
-  return <ListRow {...getRecordLink()} tone="warning" title={t(`periods.warnings.${code}`)} lineCount={2} />;
+  return <ListRow {...getRecordLink()} tone="warning" title={t(`periods.warnings.${code}`)} lineCount={3} />;
 }

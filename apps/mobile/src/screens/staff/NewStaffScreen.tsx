@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { setFormValue, useAppForm } from '../../components/forms/useAppForm';
-import { Columns } from '../../components/layout/Columns';
+import { FieldRow } from '../../components/work/FieldRow';
 import { useSession } from '../../hooks/data/useSession';
 import { useStaffWrites } from '../../hooks/data/useStaff';
 import { MemberDivisionField, PermissionsField, TemporaryPasswordField } from './MemberFields';
@@ -48,7 +48,7 @@ export function NewStaffScreen(): ReactElement {
       onSubmit={createStaff}
     >
       <TextField autoFocus control={control} name="name" label={t('staff.name')} autoCapitalize="words" />
-      <Columns>
+      <FieldRow minWidths={[140, 140]}>
         <TextField
           control={control}
           name="login"
@@ -58,7 +58,7 @@ export function NewStaffScreen(): ReactElement {
           autoCorrect={false}
         />
         <MemberDivisionField control={control} name="divisionId" />
-      </Columns>
+      </FieldRow>
       <TemporaryPasswordField control={control} name="password" />
       <PermissionsField control={control} name="permissions" onPresetSelect={suggestDivision} />
     </FormScreen>
