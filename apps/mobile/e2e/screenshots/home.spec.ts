@@ -48,6 +48,8 @@ test('expense and payment forms', async ({ phone, owner, capture, t }) => {
   await phone.tap(t('terms.fields.date'));
   await capture('expense-date-sheet');
   await phone.tap(t('common.close'));
+  await phone.tap(t('common.addNote'));
+  await capture('expense-form-note');
   await phone.goBack();
   await capture('expense-leave-dialog');
   await phone.tap(t('common.discardConfirm'));
@@ -142,4 +144,15 @@ test('queue', async ({ phone, owner, capture, t }) => {
   await capture('queue');
   await phone.tap(t('queue.discard'));
   await capture('queue-discard-dialog');
+});
+
+test('queue while the server does not answer', async ({ phone, owner, server, capture, t }) => {
+  await phone.signIn(owner);
+  await phone.page.route(`${server.url}/**`, (route) => route.abort());
+  await phone.openNewEntry('expense');
+  await phone.fill(t('terms.fields.amount'), '350000');
+  await phone.tap(t('common.save'));
+  await expect(phone.getByRole('tab', t('home.tab'))).toBeVisible();
+  await phone.getRow(t('queue.serverUnreachable')).click();
+  await capture('queue-server-unreachable');
 });

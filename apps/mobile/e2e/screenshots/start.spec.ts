@@ -1,6 +1,9 @@
 import { expect, test } from '../support/demoFixtures';
 
 test('sign-in', async ({ phone, capture, t }) => {
+  await phone.tap(t('auth.signIn'));
+  await capture('sign-in-blank');
+
   await phone.fill(t('auth.login'), 'dilshod');
   await phone.fill(t('auth.password'), 'not-the-password');
   await capture('sign-in');
@@ -8,6 +11,11 @@ test('sign-in', async ({ phone, capture, t }) => {
   await phone.tap(t('auth.signIn'));
   await expect(phone.getByRole('alert')).toBeVisible();
   await capture('sign-in-error');
+
+  await phone.setAirplaneMode(true);
+  await phone.tap(t('auth.signIn'));
+  await expect(phone.getByText(t('errors.unreachable'))).toBeVisible();
+  await capture('sign-in-offline');
 });
 
 test('sign-out with an unsent entry', async ({ phone, foreman, capture, t }) => {
@@ -59,6 +67,8 @@ test('setup and checklist', async ({ phone, newOwner, capture, t }) => {
   await phone.goBack();
   await phone.tap(t('home.allEntries'));
   await capture('entry-list-empty');
+  await phone.tap(t('terms.divisions.quarry'));
+  await capture('entry-list-no-match');
 
   const account = await newOwner.addRecord('account', { name: 'Kassa', type: 'cash' });
   await newOwner.addRecord('product', { name: 'Gravel', unit: 't' });
@@ -77,6 +87,12 @@ test('setup and checklist', async ({ phone, newOwner, capture, t }) => {
 test('member without grants', async ({ phone, owner, capture }) => {
   await phone.signIn(await owner.addStaff({}, { name: 'Jasur Toshmatov' }));
   await capture('home-no-access');
+});
+
+test('member who may add quarry entries only', async ({ phone, emptyOwner, capture, t }) => {
+  await phone.signIn(await emptyOwner.addStaff({ quarry: { create: true } }));
+  await phone.tap(t('home.newEntry'));
+  await capture('home-new-entry-quarry');
 });
 
 test('ended sessions', async ({ phone, owner, capture, t }) => {
