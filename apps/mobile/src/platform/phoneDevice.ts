@@ -32,16 +32,18 @@ async function shareCsv({ fileName, chunks }: CsvFile): Promise<void> {
 }
 
 async function sharePdf({ fileName, html }: HtmlDocument): Promise<void> {
-  const { uri } = await printToFileAsync({
+  const { base64 = '' } = await printToFileAsync({
     html,
     ...A4_SIZE_IN_POINTS,
     margins: MARGINS_IN_POINTS,
     textZoom: TEXT_ZOOM_PERCENT,
+    base64: true,
   });
-  // The printed file has a random name, which the recipient would see.
-  const namedFile = new File(Paths.cache, fileName);
-  await new File(uri).move(namedFile, { overwrite: true });
-  await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  // The printed file has a random name, which the recipient would see, and Expo Go on Android may not move it.
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(base64, { encoding: 'base64' });
+  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }
 
 export const phoneDevice: DeviceServices = {
