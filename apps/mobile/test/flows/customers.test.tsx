@@ -198,6 +198,18 @@ describe('the customer detail', () => {
     );
   });
 
+  it('shares a reminder again after a share that never reports its end', async () => {
+    const phone = createPhoneWithDebtor();
+    phone.device.shareText.mockReturnValueOnce(new Promise(() => {}));
+    await openCustomer(phone, 'Nurafshon');
+    await tap('Remind');
+    await tap('Send the reminder');
+
+    await tap('Send the reminder');
+
+    expect(phone.device.shareText).toHaveBeenCalledTimes(2);
+  });
+
   it('offers a foreman no statement', async () => {
     const phone = createPhoneWithDebtor();
 

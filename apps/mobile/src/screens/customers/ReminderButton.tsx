@@ -7,11 +7,12 @@ import { Button } from '../../components/basics/Button';
 import { SegmentedControl } from '../../components/basics/SegmentedControl';
 import { Card } from '../../components/layout/Card';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
-import { useAction } from '../../components/overlays/useAction';
+import { useToast } from '../../components/overlays/ToastProvider';
 import type { CustomerWithDebt } from '../../hooks/data/useCustomers';
 import { useSession } from '../../hooks/data/useSession';
 import { useToday } from '../../hooks/data/useToday';
 import { useDevice } from '../../hooks/useDevice';
+import { useErrorText } from '../../hooks/useErrorText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSheet } from '../../hooks/useSheet';
 import { LANGUAGE_OPTIONS } from '../../i18n/createI18n';
@@ -22,7 +23,8 @@ export function ReminderButton({ customer }: { customer: CustomerWithDebt }): Re
   const { business } = useSession();
   const { formatDate, language: memberLanguage } = useFormatters();
   const { openSheet, closeSheet, sheetProps } = useSheet();
-  const { runAction } = useAction();
+  const showToast = useToast();
+  const { describeError } = useErrorText();
   const device = useDevice();
   const today = useToday();
   const [language, setLanguage] = useState(memberLanguage);
@@ -35,8 +37,12 @@ export function ReminderButton({ customer }: { customer: CustomerWithDebt }): Re
     amount: formatMoney(customer.debt, business.currency, language),
   });
   // iOS would not present the share sheet while this sheet is closing, so it closes afterwards.
+  // The button is never busy, because iOS leaves the promise pending if the user cancels inside the chosen app.
   const shareReminder = (): Promise<void> =>
-    runAction({ run: () => device.shareText(text).finally(closeSheet) });
+    device
+      .shareText(text)
+      .catch((error: unknown) => showToast(describeError(error), 'error'))
+      .finally(closeSheet);
 
   return (
     <>
