@@ -5,7 +5,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -19,8 +19,8 @@ import type { AppServices } from './platform/services';
 import { AppearanceProvider } from './providers/AppearanceProvider';
 import { CrashBoundary } from './providers/CrashBoundary';
 import { FormattersProvider } from './providers/FormattersProvider';
-import { createAppRuntime, type AppRuntime } from './runtime/createAppRuntime';
 import { RuntimeProvider } from './runtime/RuntimeProvider';
+import { useStartedRuntime } from './runtime/useStartedRuntime';
 import { SignInScreen } from './screens/auth/SignInScreen';
 
 void SplashScreen.preventAutoHideAsync();
@@ -59,15 +59,7 @@ function SessionScreens(): ReactElement | null {
 }
 
 export function App({ services }: { services: AppServices }): ReactElement | null {
-  const [runtime, setRuntime] = useState<AppRuntime | null>(null);
-
-  useEffect(() => {
-    const startedRuntime = createAppRuntime(services);
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- the runtime must start and stop with this effect
-    setRuntime(startedRuntime);
-    return () => void startedRuntime.stop();
-  }, [services]);
-
+  const runtime = useStartedRuntime(services);
   if (!runtime) return null;
   return (
     <GestureHandlerRootView>

@@ -104,6 +104,29 @@ describe('sign-in', () => {
 });
 
 describe('a stored session', () => {
+  it('opens the replica again only after the previous mount has closed it', async () => {
+    const phone = createPhone();
+    const events = [];
+    const { openDatabase } = phone.replicaStorage;
+    phone.replicaStorage.openDatabase = async () => {
+      const database = await openDatabase();
+      events.push('open');
+      async function closeSlowly() {
+        await new Promise((resolve) => setTimeout(resolve, 200));
+        await database.closeAsync();
+        events.push('close');
+      }
+      return { ...database, closeAsync: closeSlowly };
+    };
+    await startSignedIn(phone);
+    events.length = 0;
+
+    await restartApp(phone);
+    await screen.findByLabelText('Home');
+
+    expect(events).toEqual(['close', 'open']);
+  });
+
   it('opens offline, with its pending entries counted', async () => {
     const phone = await queueExpenseOffline();
 
