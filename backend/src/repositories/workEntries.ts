@@ -13,6 +13,7 @@ export interface WorkFilter extends DateRange {
 /**
  * Reads the entries that have a `work` posting for any of the workers. Entries that differ only in their trips
  * and tonnes earn the same as their sum, so they arrive as one, and a busy day costs no more than a quiet one.
+ * The result serves totals only: a merged entry has just one of its ids.
  */
 export function readWorkEntries(
   businessId: string,
