@@ -42,6 +42,15 @@ describe('sending the report to Telegram', () => {
     expect(screen.getAllByText('sent')).toHaveLength(7);
   });
 
+  it('lists a rejected line before the sent ones', async () => {
+    bot.refusalsByTitle.set('Expenses by category', 'unreachable');
+
+    await sendReport();
+
+    const [firstBadge] = await screen.findAllByText(/^(sent|rejected)$/);
+    expect(firstBadge).toHaveTextContent('rejected');
+  });
+
   it('resends only the lines that are still rejected', async () => {
     bot.refusalsByTitle.set('Crusher', 'unreachable').set('Cash flow', 'unreachable');
     await sendReport();

@@ -23,14 +23,15 @@ export function DeliverySummary({ lines }: { lines: readonly TelegramLine[] }): 
   return <Notice tone="negative" title={countText} message={[...adviceTexts].join('\n')} />;
 }
 
-/** Each line under the heading that its message starts with. */
+/** Each line under the heading that its message starts with. Rejected ones come first, to be seen without scrolling. */
 export function DeliveryLines({ lines }: { lines: readonly TelegramLine[] }): ReactElement {
   const { t } = useTranslation();
   const sentBadge = <Badge icon="checkmark" tone="positive" label={t('telegram.sent')} />;
   const rejectedBadge = <Badge icon="alert-circle-outline" tone="negative" label={t('queue.rejected')} />;
+  const sortedLines = [...lines.filter(({ ok }) => !ok), ...lines.filter(({ ok }) => ok)];
   return (
     <RowGroup>
-      {lines.map(({ lineId, line, ok, reason }) => (
+      {sortedLines.map(({ lineId, line, ok, reason }) => (
         <ListRow
           key={lineId}
           title={line.split('\n')[0] ?? line}
