@@ -157,6 +157,9 @@ test('finances of an empty business', async ({ phone, emptyOwner, capture, t }) 
   await capture('account-detail-empty');
   await chooseFromSheet(phone, t('accounts.goToDate'), t('common.yesterday'));
   await capture('account-detail-no-match');
+  await phone.goBack();
+  await phone.tap(t('terms.accountTypes.bank'));
+  await capture('account-list-no-match');
 });
 
 test('repaid loans and rejected records', async ({ phone, emptyOwner, capture, t }) => {
@@ -180,6 +183,12 @@ test('repaid loans and rejected records', async ({ phone, emptyOwner, capture, t
   await phone.tap(t('loans.title'));
   await phone.tap('Akmal aka');
   await capture('loan-detail-repaid');
+  await phone.tap(t('loans.principalPart'));
+  await phone.tap(t('common.edit'));
+  await expect(phone.getByText(t('loans.repaymentHint'))).toBeVisible();
+  await capture('loan-repayment-form-edit');
+  await phone.goBack();
+  await phone.goBack();
   await phone.goBack();
   await phone.tap('Vodiy Bank');
   await chooseFromSheet(phone, t('records.actions'), t('common.edit'));

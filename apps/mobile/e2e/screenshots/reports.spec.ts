@@ -67,6 +67,22 @@ test('monthly report and export', async ({ phone, owner, capture, t }) => {
   await capture('report-offline');
 });
 
+test('report of a closed month and a failed read', async ({ phone, owner, capture, t }) => {
+  await phone.signIn(owner);
+  await openReport(phone, t);
+  await phone
+    .getByRole('button', /20\d\d: /)
+    .first()
+    .click();
+  await expect(phone.getByText(new RegExp(`· ${t('reports.statuses.closed')}$`))).toBeVisible();
+  await capture('report-closed');
+
+  await phone.setReadFault(true);
+  await phone.tap(t('reports.figures.income'));
+  await expect(phone.getByRole('button', t('common.retry'))).toBeVisible();
+  await capture('report-figure-error');
+});
+
 test('report of a new business and Telegram setup', async ({ phone, emptyOwner, capture, t }) => {
   await emptyOwner.addRecord('account', { name: 'Kassa', type: 'cash', openingBalance: 5_000_000 });
   await phone.signIn(emptyOwner);
@@ -113,6 +129,59 @@ test('report of a new business and Telegram setup', async ({ phone, emptyOwner, 
   await capture('telegram-rejected');
   await phone.tap(t('common.close'));
   await capture('report-loss');
+});
+
+test('Telegram without a bot, with one refused line and offline', async ({
+  phone,
+  emptyOwner,
+  capture,
+  t,
+}) => {
+  // The development server always has a bot, so the answer of a server without one is supplied here.
+  const refuseWithoutBot = (pattern) =>
+    phone.page.route(
+      pattern,
+      (route) =>
+        route.fulfill({
+          status: 409,
+          json: { code: 'telegram_not_configured', message: 'TELEGRAM_BOT_TOKEN is not set on the server' },
+        }),
+      { times: 1 },
+    );
+  const refuseSecondLine = async (route) => {
+    const lines = await (await route.fetch()).json();
+    await route.fulfill({ json: lines.with(1, { ...lines[1], ok: false, reason: 'Too Many Requests' }) });
+  };
+  await emptyOwner.callApi('PATCH', '/business', { telegramChatId: '-1001234567890' });
+  await phone.signIn(emptyOwner);
+  await openReport(phone, t);
+
+  await refuseWithoutBot('**/telegram');
+  await phone.tap(t('telegram.sendReport'));
+  await expect(phone.getByText(t('telegram.noBot.title'))).toBeVisible();
+  await capture('telegram-no-bot');
+  await phone.page.route('**/telegram', refuseSecondLine, { times: 1 });
+  await phone.tap(t('common.retry'));
+  await expect(phone.getByRole('button', t('telegram.resendRejected'))).toBeVisible();
+  await capture('telegram-one-rejected');
+  await phone.setAirplaneMode(true);
+  await capture('telegram-offline');
+  await phone.setAirplaneMode(false);
+  await phone.tap(t('common.close'));
+  await phone.tap(t('reports.cashFlow.in'));
+  await expect(phone.getByText(t('reports.emptyFigureMessage'))).toBeVisible();
+  await capture('report-figure-empty');
+  await phone.goBack();
+  await phone.goBack();
+
+  await phone.openFromMore(t('more.settings'));
+  await phone.getRow('Telegram').click();
+  await refuseWithoutBot('**/telegram/test');
+  await phone.tap(t('telegram.test.send'));
+  await expect(phone.getByText(t('telegram.noBot.title'))).toBeVisible();
+  await capture('telegram-settings-no-bot');
+  await phone.setAirplaneMode(true);
+  await capture('telegram-settings-offline');
 });
 
 test('report and export after the grants are withdrawn', async ({ phone, emptyOwner, capture, t }) => {

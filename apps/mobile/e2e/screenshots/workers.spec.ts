@@ -95,9 +95,59 @@ test('a worker with 12-digit figures', async ({ phone, emptyOwner, capture, t })
   await capture('workers-detail-long-figures');
   await scrollToTop(phone.getByText(t('workers.broughtForward')));
   await capture('workers-month-long-figures');
+  await phone.tap(t('workers.payslip'));
+  await expect(phone.getFigure(t('workers.monthUnpaid'))).toBeVisible();
+  await capture('workers-payslip-long-figures');
+  await phone.goBack();
   await phone.tap(t('workers.payWage'));
   await phone.tap(t('common.save'));
   await capture('workers-wage-payment-errors');
+});
+
+test('an advance, a deactivated worker and a deleted one', async ({ phone, emptyOwner, capture, t }) => {
+  const addWorker = (name, fields) =>
+    emptyOwner.addRecord('worker', {
+      name,
+      payBasis: 'daily',
+      rate: 180_000,
+      divisionId: 'quarry',
+      ...fields,
+    });
+  await emptyOwner.addRecord('account', { name: 'Kassa', type: 'cash', openingBalance: 300_000 });
+  await addWorker('Akmal Rasulov', { openingUnpaid: -500_000 });
+  await addWorker('Bobur Aliyev', { openingUnpaid: 720_000, active: false });
+  const newWorker = await addWorker('Davron Usmonov', {});
+  await phone.signIn(emptyOwner);
+  await phone.openFromMore(t('more.workers'));
+  await scrollToTop(phone.getRow('Akmal Rasulov'));
+  await capture('workers-list-states');
+
+  await phone.tap('Akmal Rasulov');
+  await expect(phone.getFigure(t('terms.advance'))).toBeVisible();
+  await capture('workers-detail-advance');
+  await scrollToTop(phone.getByText(t('workers.monthAdvance')));
+  await capture('workers-detail-no-work');
+  await phone.goBack();
+
+  await phone.tap('Bobur Aliyev');
+  await capture('workers-detail-inactive');
+  await phone.tap(t('workers.payWage'));
+  await phone.fill(t('terms.fields.amount'), '720000');
+  await capture('workers-wage-payment-overdraft');
+  await phone.getRow('Bobur Aliyev').click();
+  await capture('workers-wage-payment-worker-sheet');
+  await phone.tap(t('common.close'));
+  await phone.goBack();
+  await phone.tap(t('common.discardConfirm'));
+  await expect(phone.getByText(t('workers.payslip'))).toBeVisible();
+  await phone.goBack();
+
+  await phone.tap(newWorker.name);
+  await phone.setAirplaneMode(true);
+  await emptyOwner.callApi('DELETE', `/workers/${newWorker.id}`);
+  await phone.setAirplaneMode(false);
+  await expect(phone.getByText(t('workers.payWage'))).toBeHidden();
+  await capture('workers-detail-deleted');
 });
 
 test('workers as a foreman sees them', async ({ phone, foreman, capture, t }) => {
