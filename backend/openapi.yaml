@@ -1315,6 +1315,11 @@ components:
       type: object
       required: [pendingPeriodIds]
       properties:
+        installationId:
+          description: >-
+            The same in every report of one phone. Without it, the member's next report from any phone
+            replaces this one.
+          allOf: [{ $ref: '#/components/schemas/Id' }]
         pendingPeriodIds: { type: array, items: { $ref: '#/components/schemas/PeriodId' } }
 
     PeriodClose:

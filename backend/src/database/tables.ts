@@ -52,7 +52,7 @@ export interface LogItemRow {
 
 export interface Tables {
   businesses: Business & { lastVersion: Generated<number>; syncEpoch: Generated<string> };
-  members: Member & { pendingPeriodIds: Generated<string[]> };
+  members: Member;
   credentials: { uid: string; passwordHash: string; tokenStamp: Generated<string> };
   passwordAttempts: { key: string; attemptCount: number; expiresAt: string };
   customers: ScaledRow<Customer, 'openingDebt'>;

@@ -19,11 +19,6 @@ export const MEMBER_COLUMNS = [
   'version',
 ] as const;
 
-export interface SyncStatus {
-  lastSyncedAt: string | null;
-  pendingPeriodIds: string[];
-}
-
 export function findMember(database: Database, businessId: string, uid: string): Promise<Member | undefined> {
   return database
     .selectFrom('members')
@@ -35,18 +30,6 @@ export function findMember(database: Database, businessId: string, uid: string):
 
 export function listMembers(database: Database, businessId: string): Promise<Member[]> {
   return database.selectFrom('members').select(MEMBER_COLUMNS).where('businessId', '=', businessId).execute();
-}
-
-export function listMembersWithSyncStatus(
-  database: Database,
-  businessId: string,
-): Promise<(Member & SyncStatus)[]> {
-  return database
-    .selectFrom('members')
-    .selectAll()
-    .where('businessId', '=', businessId)
-    .orderBy('login')
-    .execute();
 }
 
 export function listChangedMembers(
@@ -63,7 +46,7 @@ export function listChangedMembers(
     .execute();
 }
 
-/** Keeps the stored sync status, which changes outside the business's lock. */
+/** Keeps the stored `lastSyncedAt`, which changes outside the business's lock. */
 export async function upsertMember(database: Database, member: Member): Promise<void> {
   const { uid, businessId, login, lastSyncedAt, ...fields } = member;
   try {
@@ -76,17 +59,4 @@ export async function upsertMember(database: Database, member: Member): Promise<
     if (!isConstraintViolation(error, 'members_login_key')) throw error;
     throw new ApiError('login_taken', `login ${login} belongs to another member`, 'login');
   }
-}
-
-export async function updateSyncStatus(
-  database: Database,
-  member: Member,
-  status: SyncStatus,
-): Promise<void> {
-  await database
-    .updateTable('members')
-    .set(status)
-    .where('businessId', '=', member.businessId)
-    .where('uid', '=', member.uid)
-    .execute();
 }

@@ -32,8 +32,9 @@ import { readSubjectTotals } from '../repositories/allTimeTotals';
 import { getBusinessState } from '../repositories/businesses';
 import { listChangedEntries } from '../repositories/entries';
 import { listChangedMasterRecords } from '../repositories/masterRecords';
-import { findMember, listChangedMembers, updateSyncStatus } from '../repositories/members';
+import { findMember, listChangedMembers } from '../repositories/members';
 import { listChangedPeriods } from '../repositories/periods';
+import { updateSyncStatus, type SyncStatus } from '../repositories/syncStatus';
 import { findNthVersion, type VersionRange } from '../repositories/versions';
 
 interface ChangedRecords {
@@ -145,7 +146,7 @@ export function getSyncPage(
 export function reportSyncStatus(
   { database, clock }: CoreDependencies,
   member: Member,
-  { pendingPeriodIds }: { pendingPeriodIds: string[] },
+  status: SyncStatus,
 ): Promise<void> {
-  return updateSyncStatus(database, member, { pendingPeriodIds, lastSyncedAt: clock.now().toISOString() });
+  return updateSyncStatus(database, member, status, clock.now().toISOString());
 }

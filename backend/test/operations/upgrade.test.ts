@@ -20,6 +20,7 @@ const it = baseIt.extend({
       database.url,
       readFileSync(new URL('dumps/schema_0004.sql', import.meta.url), 'utf8'),
     );
+    await database.query(`update members set pending_period_ids = '{crusher_2026-03}'`);
     await migrateDatabase(database.url);
 
     const server = await startTestServer(database.url);
@@ -38,6 +39,14 @@ describe('a database stored at migration 0004, once migrated', () => {
 
   it('gives the same monthly report', async ({ upgradedOwner }) => {
     expect(await upgradedOwner.read('/reports/2026-03')).toMatchObject(EXPECTED_FIGURES.report);
+  });
+
+  it("keeps a phone's report of unsent entries", async ({ upgradedOwner }) => {
+    const { problems } = await upgradedOwner.execute('/periods/crusher_2026-03/check');
+
+    expect(problems).toEqual([
+      { code: 'pending_entry', entity: 'member', entityId: upgradedOwner.member.uid },
+    ]);
   });
 
   it('sums a new entry with the stored postings of its month', async ({ upgradedOwner }) => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect } from 'vitest';
 
-import { buildError, getFigures } from '../support/apiClient';
+import { buildError, getFigures, signIn } from '../support/apiClient';
 import { it } from '../support/fixtures';
 
 const PERIOD_PATH = '/periods/quarry_2026-03';
@@ -126,6 +126,52 @@ describe('problems', () => {
     expect((await checkPeriod(owner)).problems).toEqual([
       { code: 'pending_entry', entity: 'member', entityId: foreman.member.uid },
     ]);
+  });
+});
+
+describe("a phone's report of unsent entries", () => {
+  const [firstPhoneId, secondPhoneId] = [randomUUID(), randomUUID()];
+  const reportStatus = (client, installationId, pendingPeriodIds) =>
+    client.put('/sync/status', { installationId, pendingPeriodIds });
+
+  it("still blocks after the member's other phone has reported none", async ({ owner }) => {
+    await reportStatus(owner, firstPhoneId, ['quarry_2026-03']);
+
+    await reportStatus(owner, secondPhoneId, []);
+
+    expect((await checkPeriod(owner)).problems).toEqual([
+      { code: 'pending_entry', entity: 'member', entityId: owner.member.uid },
+    ]);
+  });
+
+  it("is replaced by the same phone's next report", async ({ owner }) => {
+    await reportStatus(owner, firstPhoneId, ['quarry_2026-03']);
+
+    await reportStatus(owner, firstPhoneId, []);
+
+    expect((await checkPeriod(owner)).problems).toEqual([]);
+  });
+
+  it('is replaced by any later report if it names no phone', async ({ owner }) => {
+    await reportStatus(owner, undefined, ['quarry_2026-03']);
+
+    await reportStatus(owner, firstPhoneId, []);
+
+    expect((await checkPeriod(owner)).problems).toEqual([]);
+  });
+
+  it('is dropped when another phone syncs with a new password', async ({ owner, foreman }) => {
+    await reportStatus(foreman, firstPhoneId, ['quarry_2026-03']);
+    const password = randomUUID();
+    await owner.update(`/staff/${foreman.member.uid}`, { password });
+
+    await reportStatus(
+      await signIn(owner.serverUrl, { ...foreman.credentials, password }),
+      secondPhoneId,
+      [],
+    );
+
+    expect((await checkPeriod(owner)).problems).toEqual([]);
   });
 });
 

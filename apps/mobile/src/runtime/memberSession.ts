@@ -85,7 +85,7 @@ function createSyncContext(
     onReplicaState,
     onReplicaDamage,
   });
-  return { api, session, localData, clock, onReplicaState };
+  return { api, session, localData, storage, clock, onReplicaState };
 }
 
 export function createMemberSession(

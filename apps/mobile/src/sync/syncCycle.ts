@@ -1,4 +1,5 @@
 import { isSessionError, UnreachableError } from '../api/errors';
+import { getInstallationId } from './installationId';
 import { pullPages } from './pull';
 import { pushQueue } from './push';
 import { getChangePeriodIds } from './queue/queuedChange';
@@ -6,9 +7,12 @@ import type { SyncContext } from './syncContext';
 
 const TOKEN_REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
-async function reportSyncStatus({ api, localData }: SyncContext): Promise<void> {
+async function reportSyncStatus({ api, localData, storage }: SyncContext): Promise<void> {
   const periodIds = await localData.run(async ({ queue }) => queue.getItems().flatMap(getChangePeriodIds));
-  await api.reportSyncStatus({ pendingPeriodIds: [...new Set(periodIds)] });
+  await api.reportSyncStatus({
+    installationId: await getInstallationId(storage),
+    pendingPeriodIds: [...new Set(periodIds)],
+  });
 }
 
 async function refreshTokenIfDue({ api, session, clock }: SyncContext): Promise<void> {

@@ -2,8 +2,8 @@ import { checkPeriodData, type PeriodFindings, type PeriodKey } from '@toshdafta
 
 import { listEarlierOpenMonths, listPeriodEntries } from '../../repositories/entries';
 import { listMasterRecords } from '../../repositories/masterRecords';
-import { listMembersWithSyncStatus } from '../../repositories/members';
 import { listMonthEndStocks, listMonthlyTotals } from '../../repositories/monthlyTotals';
+import { listMembersWithPendingPeriods } from '../../repositories/syncStatus';
 import type { Write } from '../writes/runWrite';
 
 async function getWorkedWorkerIds({ transaction, business }: Write, month: string): Promise<Set<string>> {
@@ -26,7 +26,7 @@ export async function getPeriodFindings(
     entries: await listPeriodEntries(transaction, business.id, key),
     products: await listMasterRecords(transaction, business.id, 'product'),
     monthEndStocks: await listMonthEndStocks(transaction, business.id, key),
-    members: await listMembersWithSyncStatus(transaction, business.id),
+    members: await listMembersWithPendingPeriods(transaction, business.id),
     workers: await listMasterRecords(transaction, business.id, 'worker'),
     workedWorkerIds: await getWorkedWorkerIds(write, key.month),
     earlierOpenMonths: await listEarlierOpenMonths(transaction, business.id, key),
