@@ -53,7 +53,7 @@ export function TariffsCard({ products }: { products: readonly ProductWithStock[
           tone="accentText"
           title={t('records.new.product')}
           subtitle={t('settings.noProducts')}
-          lineCount={2}
+          lineCount={3}
           onPress={() => navigate('ProductForm')}
         />
       )}
