@@ -35,8 +35,8 @@ test('sale form and quarry tab of a foreman', async ({ phone, foreman, capture, 
 
   await startGravelSale(phone, t);
   await capture('sale-form');
-  await phone.getByText(t('terms.entities.customer')).scrollIntoViewIfNeeded();
-  await capture('sale-form-top');
+  await phone.getByText(t('common.addNote')).scrollIntoViewIfNeeded();
+  await capture('sale-form-bottom');
   await phone.fill(t('terms.fields.price'), '95000');
   await phone.tap(t('sales.save'));
   await expect(phone.getByRole('alert')).toBeVisible();

@@ -57,6 +57,19 @@ describe('the sale form', () => {
     ]);
   });
 
+  it('offers first the products that the chosen division sold', async () => {
+    await openSaleForm(({ phone, addSale, powder }) => {
+      const stone = phone.api.addRecord('product', { name: 'Stone' });
+      addSale({ date: '2026-04-01', division: 'crusher', productId: powder.id, workerIds: [] });
+      addSale({ date: '2026-04-02', productId: stone.id });
+    });
+
+    await tap('Crusher');
+
+    const chips = await screen.findAllByRole('radio', { name: /^(Microcalcite|Stone)$/ });
+    expect(chips.map(({ props }) => props.accessibilityLabel)).toEqual(['Microcalcite', 'Stone']);
+  });
+
   it('shows the stock and the price limits in the chosen unit', async () => {
     await openSaleForm();
     await tap('Gravel');

@@ -31,7 +31,9 @@ export function ProductField({ form, data }: WorkFormProps): ReactElement {
   const [kind, division, productId] = useWatch({ control, name: ['kind', 'division', 'productId'] });
   const products = getOfferedProducts(useProducts().data, { kind, division }, productId);
   const noneOptions = requiresProduct(kind) ? [] : [{ value: null, label: t('quarry.noProduct') }];
-  const recentIds = data.recentEntries.map((entry) => entry.productId);
+  const recentIds = data.recentEntries
+    .filter((entry) => entry.division === division)
+    .map((entry) => entry.productId);
 
   const applyProduct = (selectedId: string | null): void => {
     const product = products.find(({ id }) => id === selectedId);
