@@ -258,6 +258,19 @@ describe('removing a customer', () => {
     await waitFor(() => expect(listServerRecords(phone, 'customer')).toMatchObject([{ deleted: true }]));
   });
 
+  it('shows no debt for one that another phone deletes', async () => {
+    const phone = createPhone();
+    const { id } = phone.api.addRecord('customer', { name: 'Anvar', openingDebt: 100_000 });
+    await openCustomer(phone, 'Anvar');
+    await waitForFigure('Owes you', '100 000');
+
+    phone.api.deleteRecord('customer', id);
+    await returnToForeground(phone);
+
+    await screen.findByText('Deleted. It counts in no total.');
+    expect(screen.queryByText('Owes you')).toBeNull();
+  });
+
   it('offers no Delete for one with entries', async () => {
     await openCustomer(createPhoneWithDebtor(), 'Nurafshon');
 

@@ -55,7 +55,7 @@ function CustomerDetail({ customer, history }: CustomerDetailProps): ReactElemen
         header={
           <>
             <RecordNotices record={customer} />
-            <DebtCard debt={customer.debt} debtAge={history?.debtAge} />
+            {!customer.deleted && <DebtCard debt={customer.debt} debtAge={history?.debtAge} />}
             {facts.length > 0 && (
               <AppText selectable variant="secondary">
                 {facts.join('\n')}

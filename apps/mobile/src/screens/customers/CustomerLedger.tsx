@@ -80,11 +80,13 @@ export function CustomerLedger({ customer, header }: CustomerLedgerProps): React
         isFiltered ? (
           <NoMatchState onClear={() => setFilter('all')} />
         ) : (
-          <EmptyState
-            icon="receipt-outline"
-            title={t(hasEveryEntry ? 'customers.noEntriesTitle' : 'customers.noVisibleEntriesTitle')}
-            message={t('customers.noEntriesMessage')}
-          />
+          !deleted && (
+            <EmptyState
+              icon="receipt-outline"
+              title={t(hasEveryEntry ? 'customers.noEntriesTitle' : 'customers.noVisibleEntriesTitle')}
+              message={t('customers.noEntriesMessage')}
+            />
+          )
         )
       }
       footer={!hasNoEntries && openingDebtRow}
