@@ -6,7 +6,7 @@ import {
 } from '@toshdaftar/domain';
 import { useState, type ReactElement } from 'react';
 
-import { Chip, ChipGroup } from '../../components/basics/Chip';
+import { Chip, ChipScroller } from '../../components/basics/Chip';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { SummaryCard } from '../../components/layout/SummaryCard';
 import { DateRangePicker } from '../../components/pickers/DateRangePicker';
@@ -89,7 +89,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactEleme
             title={t('terms.entities.period')}
             caption={formatCount(statement.entryCount, 'entries')}
           />
-          <ChipGroup>
+          <ChipScroller>
             {RANGE_PRESETS.map((option) => (
               <Chip
                 key={option}
@@ -98,7 +98,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactEleme
                 onPress={() => setSelection(selectPreset(option, today, statement.firstEntryDate))}
               />
             ))}
-          </ChipGroup>
+          </ChipScroller>
           <DateRangePicker range={range} onChange={(newRange) => setSelection({ range: newRange })} />
         </DocumentScreen>
       )}
