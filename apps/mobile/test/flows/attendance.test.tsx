@@ -4,6 +4,7 @@ import {
   createPhone,
   listServerRecords,
   openFromMore,
+  setOnline,
   startSignedIn,
   tap,
   waitForFigure,
@@ -127,6 +128,22 @@ describe('the attendance form', () => {
 
     await waitForFigure('Unpaid', '1 500 000 UZS');
     expect(screen.queryByText('No days marked')).toBeNull();
+  });
+
+  it('leaves the date on a mark that the server rejects', async () => {
+    const { phone } = createQuarry();
+    await openWorkerList(phone);
+    await setOnline(phone, false);
+    await tap('Mark attendance');
+    await tap('Everyone in Quarry');
+    await tap('Save');
+    await screen.findByText('Saved');
+
+    phone.api.closePeriod('quarry_2026-04');
+    await setOnline(phone, true);
+    await tap('Guard');
+
+    expect(await screen.findByText('Attendance · 15 Apr')).toBeOnTheScreen();
   });
 
   it('is not offered for a closed month without days', async () => {
