@@ -22,12 +22,11 @@ function wrapDatabaseErrors(database: SqlDatabase): SqlDatabase {
 export async function runInTransaction<Result>(
   database: SqlDatabase,
   task: () => Promise<Result>,
-  finalStatement: 'COMMIT' | 'ROLLBACK' = 'COMMIT',
 ): Promise<Result> {
   try {
     await database.execAsync('BEGIN');
     const result = await task();
-    await database.execAsync(finalStatement);
+    await database.execAsync('COMMIT');
     return result;
   } catch (error) {
     // After some errors, such as a full disk, SQLite has already rolled back and refuses to do it again.

@@ -15,7 +15,7 @@ import { getErrorCode } from '../sync/errorCodes';
 import { createLocalData } from '../sync/localData';
 import { discardChange, discardUnreadableKey, retryChange } from '../sync/queue/queueActions';
 import { saveWrites } from '../sync/save/saveWrites';
-import type { SaveOptions, SaveResult, Write } from '../sync/save/writes';
+import type { SaveOptions, Write } from '../sync/save/writes';
 import type { SyncServices } from '../sync/services';
 import { createSession, isSessionExpired, type StoredSession } from '../sync/session';
 import type { SyncContext } from '../sync/syncContext';
@@ -27,7 +27,7 @@ import { invalidateReplicaQueries, REPLICA_QUERY_KEY } from './queryClient';
 export interface MemberSession {
   api: ApiClient;
   readReplica<Result>(read: (database: SqlDatabase) => Promise<Result>): Promise<Result>;
-  saveWrites(writes: readonly Write[], options?: SaveOptions): Promise<SaveResult>;
+  saveWrites(writes: readonly Write[], options?: SaveOptions): Promise<void>;
   retryChange(changeId: string): Promise<void>;
   discardChange(changeId: string): Promise<void>;
   discardUnreadableKey(key: string): Promise<void>;
@@ -138,11 +138,7 @@ export function createMemberSession(
   return {
     api,
     readReplica: (read) => localData.run(({ database }) => read(database)),
-    async saveWrites(writes, options) {
-      const result = await saveWrites(context, writes, options);
-      if (!options?.validateOnly) startSync();
-      return result;
-    },
+    saveWrites: (writes, options) => saveWrites(context, writes, options).then(startSync),
     retryChange: (changeId) => retryChange(localData, changeId).then(startSync),
     discardChange: (changeId) => discardChange(localData, changeId).then(startSync),
     discardUnreadableKey: (key) => discardUnreadableKey(localData, key),

@@ -169,9 +169,8 @@ it('keeps the wages of March when the rate changes in April', async () => {
 });
 
 describe('the below-zero check', () => {
-  async function findShortage(phone, write) {
-    return (await phone.getSession().saveWrites([write], { validateOnly: true })).stockShortage;
-  }
+  const saveIfInStock = (phone, ...writes) =>
+    phone.getSession().saveWrites(writes, { refusesStockShortage: true });
 
   function prepareMovements() {
     const quarry = createQuarry();
@@ -190,10 +189,22 @@ describe('the below-zero check', () => {
     const { api, gravel, backDatedSale } = prepareMovements();
     const phone = await startSignedInPhone(api);
 
-    const shortage = await findShortage(phone, backDatedSale);
+    await expect(saveIfInStock(phone, backDatedSale)).rejects.toMatchObject({
+      shortage: { productId: gravel.id, lowestStock: -3, stockUnit: 't' },
+    });
 
-    expect(shortage).toEqual({ productId: gravel.id, lowestStock: -3, stockUnit: 't' });
     expect((await phone.read(listEntries)).items).toHaveLength(3);
+    expect(phone.listQueueKeys()).toEqual([]);
+  });
+
+  it('reports a rule that a later write breaks instead of the shortage', async () => {
+    const { api, backDatedSale, buildExpense } = prepareMovements();
+    const phone = await startSignedInPhone(api);
+    const invalidWrite = createWrite('entry', buildExpense({ amount: 0 }));
+
+    await expect(saveIfInStock(phone, backDatedSale, invalidWrite)).rejects.toMatchObject({
+      code: 'validation_failed',
+    });
   });
 
   it('flags such a sale while it is pending', async () => {
@@ -210,18 +221,17 @@ describe('the below-zero check', () => {
     const { api, sale } = prepareMovements();
     const phone = await startSignedInPhone(api);
 
-    expect(await findShortage(phone, updateWrite('entry', sale.id, { qty: 10 }))).toBeNull();
+    await saveIfInStock(phone, updateWrite('entry', sale.id, { qty: 10 }));
+
+    expect(await phone.findEntry(sale.id)).toMatchObject({ qty: 10, negativeStock: false });
   });
 
   it('uses the whole current stock for a member without every entry', async () => {
     const { api, foreman, buildSale } = prepareMovements();
     const phone = await startSignedInPhone(api, foreman);
 
-    const shortage = await findShortage(
-      phone,
-      createWrite('entry', buildSale({ date: '2026-03-05', qty: 23 })),
-    );
+    const write = createWrite('entry', buildSale({ date: '2026-03-05', qty: 23 }));
 
-    expect(shortage).toMatchObject({ lowestStock: -1 });
+    await expect(saveIfInStock(phone, write)).rejects.toMatchObject({ shortage: { lowestStock: -1 } });
   });
 });

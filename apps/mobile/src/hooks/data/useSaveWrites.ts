@@ -1,12 +1,13 @@
 import { useCallback } from 'react';
 import { v4 as createUuid } from 'uuid';
 
-import type { SaveOptions, SaveResult, StockShortage, Write } from '../../sync/save/writes';
+import { StockShortageError, type SaveOptions, type StockShortage, type Write } from '../../sync/save/writes';
 import { useRuntime } from './useRuntime';
 
-export type { SaveOptions, SaveResult, StockShortage, Write };
+export { StockShortageError };
+export type { StockShortage, Write };
 
-export type SaveWrites = (writes: readonly Write[], options?: SaveOptions) => Promise<SaveResult>;
+export type SaveWrites = (writes: readonly Write[], options?: SaveOptions) => Promise<void>;
 
 /** Make the id when the form opens: saving the same input twice then creates one record. */
 export function createRecordId(): string {
@@ -22,16 +23,4 @@ export function createRecordId(): string {
 export function useSaveWrites(): SaveWrites {
   const runtime = useRuntime();
   return useCallback((writes, options) => runtime.getSession().saveWrites(writes, options), [runtime]);
-}
-
-/**
- * Returns the below-zero check of a sale. Call it with the writes that are about to be saved. It stores
- * nothing, and throws the RuleError that the Save would throw, so that errors come before the confirmation.
- */
-export function useFindStockShortage(): (writes: readonly Write[]) => Promise<StockShortage | null> {
-  const saveWrites = useSaveWrites();
-  return useCallback(
-    async (writes) => (await saveWrites(writes, { validateOnly: true })).stockShortage,
-    [saveWrites],
-  );
 }

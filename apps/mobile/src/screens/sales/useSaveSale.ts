@@ -17,7 +17,7 @@ import type { WorkFormProps } from '../../components/work/workForm';
 import { getErrorCode } from '../../hooks/data/errors';
 import {
   createRecordId,
-  useFindStockShortage,
+  StockShortageError,
   useSaveWrites,
   type StockShortage,
   type Write,
@@ -36,7 +36,6 @@ export function useSaveSale({ form, data }: WorkFormProps): SubmitFields<ParsedE
   const today = useToday();
   const chosen = useChosenProduct(form);
   const requestConfirmation = useConfirmation();
-  const findStockShortage = useFindStockShortage();
   const saveWrites = useSaveWrites();
   const [paymentId] = useState(createRecordId);
 
@@ -81,25 +80,27 @@ export function useSaveSale({ form, data }: WorkFormProps): SubmitFields<ParsedE
       confirmLabel: t('sales.override.confirm'),
     });
 
-  const saveAfterStockCheck: SubmitFields<ParsedEntry> = async (sale) => {
+  const saveWithStockCheck: SubmitFields<ParsedEntry> = async (sale) => {
     const writes = buildWrites(sale);
-    const shortage = await findStockShortage(writes);
-    if (shortage && !(await confirmShortage(shortage, sale.date))) return 'cancelled';
-    await saveWrites(writes);
-    return undefined;
+    try {
+      return await saveWrites(writes, { refusesStockShortage: true });
+    } catch (error) {
+      if (!(error instanceof StockShortageError)) throw error;
+      return (await confirmShortage(error.shortage, sale.date)) ? saveWrites(writes) : 'cancelled';
+    }
   };
 
   // The write itself decides whether the limits apply: they do to a new or fixed sale, but not to every edit.
   return async (sale) => {
     try {
       const priceOverride = data.entry !== null && keepsPriceOverride(data.entry, sale);
-      return await saveAfterStockCheck({ ...sale, priceOverride });
+      return await saveWithStockCheck({ ...sale, priceOverride });
     } catch (error) {
       const violation = getErrorCode(error) === 'price_limit' && chosen && describeViolation(sale, chosen);
       if (!violation || sale.price === null) throw error;
       if (!isOwner(member)) throw new FormFieldError('price', violation);
       if (!(await confirmOverride(sale.price, chosen, violation))) return 'cancelled';
-      return saveAfterStockCheck({ ...sale, priceOverride: true });
+      return saveWithStockCheck({ ...sale, priceOverride: true });
     }
   };
 }

@@ -14,8 +14,8 @@ import { loadRuleContext, type RuleContext, type SaveContext } from './ruleConte
 import { assertBalancesAllowed, findStockShortage, movesSoldStock } from './totalChecks';
 import {
   getWriteRecordId,
+  StockShortageError,
   type SaveOptions,
-  type SaveResult,
   type StockShortage,
   type Write,
 } from './writes';
@@ -103,36 +103,27 @@ async function applyWrites(
 
 /**
  * Checks `writes` against the replica and queues all of them or none. Once they are queued, it does not reject.
- * @throws RuleError or StorageError
+ * @throws RuleError, StockShortageError or StorageError
  */
 export async function saveWrites(
   context: SyncContext,
   writes: readonly Write[],
-  { validateOnly = false }: SaveOptions = {},
-): Promise<SaveResult> {
+  { refusesStockShortage = false }: SaveOptions = {},
+): Promise<void> {
   const { localData } = context;
-  if (validateOnly) {
-    const { stockShortage } = await localData.run((stores) =>
-      runInTransaction(stores.database, () => applyWrites(stores, writes, context), 'ROLLBACK'),
-    );
-    return { stockShortage };
-  }
-
-  let queuedResult: SaveResult | undefined;
-  const result = await localData
-    .run((stores) =>
+  let isQueued = false;
+  try {
+    await localData.run((stores) =>
       runInTransaction(stores.database, async () => {
         const { save, stockShortage } = await applyWrites(stores, writes, context);
+        if (stockShortage && refusesStockShortage) throw new StockShortageError(stockShortage);
         await stores.queue.append(save);
-        queuedResult = { stockShortage };
-        return queuedResult;
+        isQueued = true;
       }),
-    )
-    .catch((error: unknown) => {
-      // If only COMMIT failed, the writes are safe in the queue, and the next read applies them again.
-      if (queuedResult) return queuedResult;
-      throw error;
-    });
+    );
+  } catch (error) {
+    // If only COMMIT failed, the writes are safe in the queue, and the next read applies them again.
+    if (!isQueued) throw error;
+  }
   await localData.notifyReaders();
-  return result;
 }

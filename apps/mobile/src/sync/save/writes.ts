@@ -33,8 +33,8 @@ export type CreateWrite = Extract<Write, { action: 'create' }>;
 export type UpdateWrite = Extract<Write, { action: 'update' }>;
 
 export interface SaveOptions {
-  /** Runs every rule and returns the result, but stores nothing. */
-  validateOnly?: boolean;
+  /** Throws a StockShortageError, and stores nothing, if a sale takes its product below zero. */
+  refusesStockShortage?: boolean;
 }
 
 export interface StockShortage {
@@ -44,9 +44,16 @@ export interface StockShortage {
   stockUnit: StockUnit;
 }
 
-export interface SaveResult {
-  /** Set if a sale takes its product below zero. That is no refusal: the form asks for confirmation. */
-  stockShortage: StockShortage | null;
+/** Thrown only if no write breaks a rule, so that a form shows its errors before it asks for confirmation. */
+export class StockShortageError extends Error {
+  readonly shortage: StockShortage;
+
+  constructor(shortage: StockShortage) {
+    super(
+      `stock of product ${shortage.productId} would fall to ${shortage.lowestStock} ${shortage.stockUnit}`,
+    );
+    this.shortage = shortage;
+  }
 }
 
 export function getWriteRecordId(write: Write): string {
