@@ -45,8 +45,9 @@ export async function hasPendingPostings(
 ): Promise<boolean> {
   const rows = await database.getAllAsync<{ record: string; server_record: string | null }>(
     `SELECT record, server_record FROM entries INDEXED BY entries_with_changes
-     WHERE sync_state IS NOT NULL AND sync_state ->> 'syncStatus' = 'pending'`,
-    [],
+     WHERE sync_state IS NOT NULL AND sync_state ->> 'syncStatus' = 'pending'
+       AND (instr(record, ?1) OR instr(server_record, ?1))`,
+    [subjectId],
   );
   return rows
     .flatMap((row) => [row.record, row.server_record ?? row.record])

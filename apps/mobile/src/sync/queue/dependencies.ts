@@ -5,23 +5,23 @@ import {
   type QueueItemStatus,
 } from './queuedChange';
 
-/** Copying every change after each write would dominate the time to save and to send a long queue. */
-const itemsByChange = new WeakMap<QueuedChange, QueueItem>();
+/** A change that is already an item, or is about to become one. */
+type ChangeOrItem = QueuedChange & Partial<Pick<QueueItem, 'status'>>;
 
-function toQueueItem(change: QueuedChange, status: QueueItemStatus): QueueItem {
-  const cachedItem = itemsByChange.get(change);
-  if (cachedItem?.status === status) return cachedItem;
-  const item = { ...change, status };
-  itemsByChange.set(change, item);
-  return item;
+/** An item whose status stays is not copied, so that two states of a long queue can be compared by identity. */
+function toQueueItem(change: ChangeOrItem, status: QueueItemStatus): QueueItem {
+  if (change.status === status) return change as QueueItem;
+  // In V8 a spread would give each item a hidden class of its own, which slows every scan of the queue.
+  return Object.assign({}, change, { status });
 }
 
-/** Adds the status to each of `changes`, which are in sequence order and are not mutated afterwards. */
-export function toQueueItems(changes: readonly QueuedChange[]): QueueItem[] {
+/** Sets the status of each of `changes`, which are in sequence order. */
+export function toQueueItems(changes: readonly ChangeOrItem[]): QueueItem[] {
+  const rejectedChanges = changes.filter(({ rejection }) => rejection);
+  if (rejectedChanges.length === 0) return changes.map((change) => toQueueItem(change, 'pending'));
+
   const rejectedCreateIds = new Set(
-    changes
-      .filter(({ action, rejection }) => action === 'create' && rejection)
-      .map(({ record }) => record.id),
+    rejectedChanges.filter(({ action }) => action === 'create').map(({ record }) => record.id),
   );
   // A change must not overtake an earlier one of its record, whose Retry or Fix would then overwrite it.
   const blockedRecordIds = new Set<string>();

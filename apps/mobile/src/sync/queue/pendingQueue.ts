@@ -36,11 +36,23 @@ export interface PendingQueue {
   removeUnreadableKey(key: string): Promise<void>;
 }
 
-/** Returns the queue that `saves` add up to. */
+/** Returns the queue `items` after `save`. */
+export function addSave(items: readonly QueueItem[], save: StoredSave): QueueItem[] {
+  const changes: QueuedChange[] = items.slice();
+  for (const change of save.changes) {
+    // Only a fixed create goes anywhere but to the end.
+    changes.splice(changes.findLastIndex(({ sequence }) => sequence <= change.sequence) + 1, 0, change);
+  }
+  const replacedIds = new Set(save.replacedChangeIds);
+  return toQueueItems(replacedIds.size === 0 ? changes : changes.filter(({ id }) => !replacedIds.has(id)));
+}
+
+/** Returns the queue that `saves` add up to. They may be in any order. */
 export function mergeSaves(saves: readonly StoredSave[]): QueueItem[] {
-  const replacedChangeIds = new Set(saves.flatMap((save) => save.replacedChangeIds));
-  const changes = saves.flatMap((save) => save.changes).filter(({ id }) => !replacedChangeIds.has(id));
-  return toQueueItems(changes.sort((left, right) => left.sequence - right.sequence));
+  return addSave([], {
+    changes: saves.flatMap((save) => save.changes).sort((left, right) => left.sequence - right.sequence),
+    replacedChangeIds: saves.flatMap((save) => save.replacedChangeIds),
+  });
 }
 
 export async function loadPendingQueue(
@@ -49,17 +61,22 @@ export async function loadPendingQueue(
   onChange: (snapshot: QueueSnapshot) => void,
 ): Promise<PendingQueue> {
   const savesByKey = new Map<string, StoredSave>();
+  const keysByChangeId = new Map<string, string>();
+  /** The keys of the Saves whose `replacedChangeIds` are still to be removed from storage. */
+  const replacingKeys = new Set<string>();
   const fileBackedKeys = new Set<string>();
   let unreadableKeys: string[] = [];
   let items: readonly QueueItem[] = [];
 
-  function publishItems(): void {
-    items = mergeSaves([...savesByKey.values()]);
+  function publishItems(newItems: readonly QueueItem[]): void {
+    items = newItems;
     onChange({ items, unreadableKeys });
   }
 
   function cacheSave(key: string, save: StoredSave, text: string): void {
     savesByKey.set(key, save);
+    for (const { id } of save.changes) keysByChangeId.set(id, key);
+    if (save.replacedChangeIds.length > 0) replacingKeys.add(key);
     if (text.length >= MIN_FILE_VALUE_LENGTH) fileBackedKeys.add(key);
   }
 
@@ -73,7 +90,6 @@ export async function loadPendingQueue(
       await storage.setItem(key, text);
       cacheSave(key, save, text);
     }
-    publishItems();
   }
 
   /** Does nothing if the change is gone: the member can discard it while its request is in progress. */
@@ -81,21 +97,26 @@ export async function loadPendingQueue(
     changeId: string,
     rewrite: (change: QueuedChange) => QueuedChange[],
   ): Promise<void> {
-    for (const [key, save] of savesByKey) {
-      if (!save.changes.some(({ id }) => id === changeId)) continue;
-      const changes = save.changes.flatMap((change) => (change.id === changeId ? rewrite(change) : change));
-      return writeSave(key, { ...save, changes });
-    }
+    const key = keysByChangeId.get(changeId);
+    const save = key && savesByKey.get(key);
+    if (!save) return;
+    const changes = save.changes.flatMap((change) => (change.id === changeId ? rewrite(change) : change));
+    await writeSave(key, { ...save, changes });
+  }
+
+  async function removeStoredChange(changeId: string): Promise<void> {
+    await rewriteChange(changeId, () => []);
+    keysByChangeId.delete(changeId);
   }
 
   async function removeReplacedChanges(): Promise<void> {
     try {
-      for (const [key, save] of savesByKey) {
-        if (save.replacedChangeIds.length === 0) continue;
-        for (const changeId of save.replacedChangeIds) await rewriteChange(changeId, () => []);
-        // A Save with two writes of one record replaces one of its own changes.
-        const changes = save.changes.filter(({ id }) => !save.replacedChangeIds.includes(id));
-        await writeSave(key, { changes, replacedChangeIds: [] });
+      for (const key of replacingKeys) {
+        for (const changeId of savesByKey.get(key)?.replacedChangeIds ?? [])
+          await removeStoredChange(changeId);
+        // Read again, because a Save with two writes of one record replaces one of its own changes.
+        await writeSave(key, { changes: savesByKey.get(key)?.changes ?? [], replacedChangeIds: [] });
+        replacingKeys.delete(key);
       }
     } catch {
       // `replacedChangeIds` still hides them, and the next Save or start removes them.
@@ -107,7 +128,7 @@ export async function loadPendingQueue(
     if (save && text) cacheSave(key, save, text);
     else unreadableKeys.push(key);
   }
-  publishItems();
+  publishItems(mergeSaves([...savesByKey.values()]));
   await removeReplacedChanges();
 
   return {
@@ -125,15 +146,22 @@ export async function loadPendingQueue(
         await Promise.allSettled([storage.removeItem(key)]);
         throw error;
       }
+      publishItems(addSave(items, save));
       await removeReplacedChanges();
     },
-    update: (changeId, fields) => rewriteChange(changeId, (change) => [{ ...change, ...fields }]),
-    remove: (changeId) => rewriteChange(changeId, () => []),
+    async update(changeId, fields) {
+      await rewriteChange(changeId, (change) => [{ ...change, ...fields }]);
+      publishItems(toQueueItems(items.map((item) => (item.id === changeId ? { ...item, ...fields } : item))));
+    },
+    async remove(changeId) {
+      await removeStoredChange(changeId);
+      publishItems(toQueueItems(items.filter(({ id }) => id !== changeId)));
+    },
     async removeUnreadableKey(key) {
       if (!unreadableKeys.includes(key)) return;
       await storage.removeItem(key);
       unreadableKeys = unreadableKeys.filter((unreadableKey) => unreadableKey !== key);
-      publishItems();
+      publishItems(items);
     },
   };
 }

@@ -5,7 +5,7 @@ import { runInTransaction } from '../../database/replica';
 import type { SqlDatabase } from '../../database/sqlDatabase';
 import type { LocalStores } from '../localData';
 import { applyQueue, findAffectedRecordIds } from '../overlay';
-import { mergeSaves } from '../queue/pendingQueue';
+import { addSave } from '../queue/pendingQueue';
 import type { QueuedChange } from '../queue/queuedChange';
 import type { StoredSave } from '../queue/queueFormat';
 import type { SyncContext } from '../syncContext';
@@ -63,14 +63,13 @@ async function applyWrites(
 ): Promise<{ save: StoredSave; stockShortage: StockShortage | null }> {
   const saveContext = await loadSaveContext(database, syncContext);
   const { currency } = syncContext.session.get().business;
-  const earlierSave: StoredSave = { changes: [...queue.getItems()], replacedChangeIds: [] };
   const save: StoredSave = { changes: [], replacedChangeIds: [] };
   let items = queue.getItems();
   let stockShortage: StockShortage | null = null;
 
   async function applySave(write: Write): Promise<void> {
     const previousItems = items;
-    items = mergeSaves([earlierSave, save]);
+    items = addSave(queue.getItems(), save);
     // Fixing a rejected create also releases the changes that waited for it, which a later write may edit.
     const ids = [getWriteRecordId(write), ...findAffectedRecordIds(previousItems, items)];
     const { closedPeriodIds } = saveContext;
