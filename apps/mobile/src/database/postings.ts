@@ -9,7 +9,7 @@ import {
 
 import type { RecordRow } from './recordRows';
 import { isEntry } from './records';
-import { JSON_LIST, selectJsonRows } from './sql';
+import { JSON_LIST } from './sql';
 import type { SqlDatabase } from './sqlDatabase';
 
 export interface StoredPosting {
@@ -19,8 +19,9 @@ export interface StoredPosting {
    * `reference` has a 0 for each record that an entry names without posting to it, such as the product of a
    * blasting. A record is then in use exactly when it has a monthly total.
    * `customer_payment` has each customer's payments, which a `customer` total nets against the charges.
+   * `customer_paid` has the "paid" column of a statement: payments and paid sales, less refunds.
    */
-  ledger: Ledger | 'reference' | 'customer_payment';
+  ledger: Ledger | 'reference' | 'customer_payment' | 'customer_paid';
   subjectId: string;
   division: Division;
   month: string;
@@ -40,7 +41,15 @@ export function getStoredPostings(row: RecordRow | null): StoredPosting[] {
   const payments = postings
     .filter(({ ledger, value }) => ledger === 'customer' && value < 0)
     .map(({ subjectId, value }) => ({ ledger: 'customer_payment' as const, subjectId, value: -value }));
-  return [...postings, ...references, ...payments].map(({ ledger, subjectId, value }) => {
+  const soldValue = postings.find(({ ledger }) => ledger === 'income')?.value ?? 0;
+  const paidAmounts = postings
+    .filter(({ ledger, value }) => ledger === 'customer' && value !== soldValue)
+    .map(({ subjectId, value }) => ({
+      ledger: 'customer_paid' as const,
+      subjectId,
+      value: soldValue - value,
+    }));
+  return [...postings, ...references, ...payments, ...paidAmounts].map(({ ledger, subjectId, value }) => {
     return { table, entryId, ledger, subjectId, division: entry.division, month, value };
   });
 }
@@ -58,18 +67,31 @@ export async function deletePostings(
   }
 }
 
+/** The values of postings by entry id, ledger and subject id, which SQLite reads faster than a list of rows. */
+type PostingTree = Record<string, Record<string, Record<string, number>>>;
+
+function buildPostingTree(postings: readonly StoredPosting[]): PostingTree {
+  const tree: PostingTree = {};
+  for (const { entryId, ledger, subjectId, value } of postings) {
+    const ledgers = (tree[entryId] ??= {});
+    const subjects = (ledgers[ledger] ??= {});
+    subjects[subjectId] = value;
+  }
+  return tree;
+}
+
 /** The entries must be stored first. */
 export async function insertPostings(
   database: SqlDatabase,
   postings: readonly StoredPosting[],
 ): Promise<void> {
   for (const [table, group] of groupBy(postings, (posting) => posting.table)) {
-    const rows = group.map(({ entryId, ledger, subjectId, value }) => [entryId, ledger, subjectId, value]);
     await database.runAsync(
       `INSERT INTO ${table} (entry_key, ledger, subject_id, division, date, created_order, value)
-       SELECT entry_key, ledger, subject_id, division, date, created_order, posting_value
-       FROM (${selectJsonRows(['id', 'ledger', 'subject_id', 'posting_value'])}) CROSS JOIN entries USING (id)`,
-      [JSON.stringify(rows)],
+       SELECT entry_key, ledger.key, subject.key, division, date, created_order, subject.value
+       FROM json_each(?) AS entry CROSS JOIN entries ON entries.id = entry.key
+       CROSS JOIN json_each(entry.value) AS ledger CROSS JOIN json_each(ledger.value) AS subject`,
+      [JSON.stringify(buildPostingTree(group))],
     );
   }
 }

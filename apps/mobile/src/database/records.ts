@@ -54,11 +54,17 @@ export interface RecordColumns {
   sync_state: string | null;
 }
 
+/** Mutates `record`. A spread would copy every field, which dominates the time and the garbage of a long export. */
+export function addSyncState<Target>(
+  record: Target,
+  syncState: SyncState<Target> | null,
+): WithSyncState<Target> {
+  return Object.assign(record as Target & object, syncState ?? SYNCED_STATE);
+}
+
 export function parseRecordColumns<Target>(row: RecordColumns): WithSyncState<Target> {
-  const syncState =
-    row.sync_state === null ? SYNCED_STATE : (JSON.parse(row.sync_state) as SyncState<Target>);
-  // A spread would copy every field again, which dominates the time and the garbage of a long export.
-  return Object.assign(JSON.parse(row.record) as Target & object, syncState);
+  const syncState = row.sync_state === null ? null : (JSON.parse(row.sync_state) as SyncState<Target>);
+  return addSyncState(JSON.parse(row.record) as Target, syncState);
 }
 
 export function isEntry(record: AnyRecord): record is Entry {

@@ -1,13 +1,19 @@
-import { deletePostings, getStoredPostings, insertPostings } from './postings';
+import { deletePostings, getStoredPostings, insertPostings, type StoredPosting } from './postings';
 import { deleteRecordRows, upsertRecordRows, type RecordRow, type RowChange } from './recordRows';
 import type { SqlDatabase } from './sqlDatabase';
-import { recalculateMonthlyTotals, recalculateTotals } from './totals';
+import { recalculateMonthlyTotals, recalculateTotals, type SubjectKey } from './totals';
+import { deleteUnpaidDates } from './unpaidDates';
 import {
   listRepricedMonths,
   recalculateMonthlyWages,
   type WageOptions,
   type WorkerMonth,
 } from './wageTotals';
+
+export interface RowChangeOptions extends WageOptions {
+  /** Leaves the all-time totals outdated. The caller calls `recalculateAllTotals` before any figure is shown. */
+  skipsTotals?: boolean;
+}
 
 function isDifferent({ before, after }: RowChange, select: (row: RecordRow) => unknown): boolean {
   if (!before || !after) return before !== after;
@@ -22,14 +28,29 @@ function changesFigures(change: RowChange): boolean {
   return isDifferent(change, (row) => [row.record, row.syncState?.isCounted ?? true]);
 }
 
+function getWageKeys(workerMonths: readonly WorkerMonth[]): SubjectKey[] {
+  return workerMonths.map(({ subjectId }) => ({ ledger: 'wage_earned', subjectId }));
+}
+
+function selectCountedPostings(postings: readonly StoredPosting[]): StoredPosting[] {
+  return postings.filter(({ table }) => table === 'postings');
+}
+
+function listChangedCustomerIds(changes: readonly RowChange[], postings: readonly StoredPosting[]): string[] {
+  const rows = changes.flatMap(({ before, after }) => after ?? before ?? []);
+  return [
+    ...rows.filter(({ entity }) => entity === 'customer').map(({ id }) => id),
+    ...postings.filter(({ ledger }) => ledger === 'customer').map(({ subjectId }) => subjectId),
+  ];
+}
+
 export async function recalculateWages(
   database: SqlDatabase,
   workerMonths: readonly WorkerMonth[],
   options: WageOptions,
 ): Promise<void> {
   await recalculateMonthlyWages(database, workerMonths, options);
-  const keys = workerMonths.map(({ subjectId }) => ({ ledger: 'wage_earned' as const, subjectId }));
-  await recalculateTotals(database, keys);
+  await recalculateTotals(database, getWageKeys(workerMonths));
 }
 
 /**
@@ -39,7 +60,7 @@ export async function recalculateWages(
 export async function applyRowChanges(
   database: SqlDatabase,
   requestedChanges: readonly RowChange[],
-  options: WageOptions,
+  options: RowChangeOptions,
 ): Promise<boolean> {
   const changes = requestedChanges.filter(changesRow);
   const figureChanges = changes.filter(changesFigures);
@@ -53,12 +74,17 @@ export async function applyRowChanges(
   await upsertRecordRows(database, newRows);
   await insertPostings(database, newPostings);
 
-  const countedPostings = [...oldPostings, ...newPostings].filter(({ table }) => table === 'postings');
-  await recalculateMonthlyTotals(database, countedPostings);
-  await recalculateTotals(database, countedPostings);
+  const oldCountedPostings = selectCountedPostings(oldPostings);
+  const newCountedPostings = selectCountedPostings(newPostings);
+  const countedPostings = [...oldCountedPostings, ...newCountedPostings];
+  await recalculateMonthlyTotals(database, oldCountedPostings, newCountedPostings);
+  await deleteUnpaidDates(database, listChangedCustomerIds(figureChanges, countedPostings));
 
   const workedMonths = countedPostings.filter(({ ledger }) => ledger === 'work');
-  const repricedMonths = await listRepricedMonths(database, figureChanges);
-  await recalculateWages(database, [...workedMonths, ...repricedMonths], options);
+  const workerMonths = [...workedMonths, ...(await listRepricedMonths(database, figureChanges))];
+  await recalculateMonthlyWages(database, workerMonths, options);
+
+  if (!options.skipsTotals)
+    await recalculateTotals(database, [...countedPostings, ...getWageKeys(workerMonths)]);
   return changes.length > 0;
 }

@@ -1,5 +1,5 @@
 /** Raise this when the tables, the stored JSON or the posting rules change. The replica is then rebuilt. */
-export const SCHEMA_VERSION = 4;
+export const SCHEMA_VERSION = 5;
 
 // `record` is the JSON that screens show: the server's record with the queued changes applied.
 // `sync_state` and `server_record` are NULL unless the record has a queued change.
@@ -59,6 +59,7 @@ export const SCHEMA_SQL = `
     month TEXT NOT NULL,
     division TEXT NOT NULL,
     total INTEGER NOT NULL,
+    posting_count INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (subject_id, ledger, month, division)
   ) WITHOUT ROWID;
   CREATE INDEX monthly_totals_by_ledger ON monthly_totals (ledger, month, total);
@@ -69,6 +70,9 @@ export const SCHEMA_SQL = `
     total INTEGER NOT NULL,
     PRIMARY KEY (ledger, subject_id)
   ) WITHOUT ROWID;
+
+  -- The date of a debtor's oldest unpaid charge. A missing row means that it has to be calculated.
+  CREATE TABLE unpaid_dates (customer_id TEXT PRIMARY KEY, date TEXT) WITHOUT ROWID;
 
   -- The sums of the entries that this member does not receive.
   CREATE TABLE hidden_totals (

@@ -40,3 +40,13 @@ export function joinConditions(conditions: readonly Condition[]): { sql: string;
     parameters: usedConditions.flatMap(([, ...parameters]) => parameters as SqlValue[]),
   };
 }
+
+/** Runs a query whose result is one JSON value, named `json`. Hundreds of short rows are read faster this way. */
+export async function selectJson<Value>(
+  database: SqlDatabase,
+  source: string,
+  parameters: SqlValue[] = [],
+): Promise<Value> {
+  const [row] = await database.getAllAsync<{ json: string }>(source, parameters);
+  return JSON.parse(row?.json ?? 'null') as Value;
+}

@@ -1,8 +1,10 @@
 import {
   assertClosedWagesUnchanged,
   calculateWageTotals,
+  DIVISIONS,
   findFirstChangedDate,
   getMonth,
+  getPeriodId,
   groupBy,
   MIN_DATE,
   type MonthlyTotal,
@@ -103,7 +105,7 @@ export async function recalculateMonthlyWages(
     const entries = paidWorkers.length === 0 ? [] : await listWorkEntries(database, workerIds, month);
     const totals = paidWorkers.flatMap((worker) => calculateWageTotals(worker, entries, month, currency));
 
-    if (closedPeriodIds) {
+    if (closedPeriodIds && DIVISIONS.some((division) => closedPeriodIds.has(getPeriodId(division, month)))) {
       const storedTotals = await listMonthlyTotals(database, { ledgers: ['wage_earned'], months: [month] });
       assertClosedWagesUnchanged(closedPeriodIds, storedTotals, totals);
     }

@@ -3,9 +3,8 @@ import { groupBy } from '@toshdaftar/domain';
 
 import { getRecordRows, type RecordRow, type RowChange } from '../database/recordRows';
 import { isEntry, type AnyRecord, type Entity, type SyncState } from '../database/records';
-import { applyRowChanges } from '../database/rowChanges';
+import { applyRowChanges, type RowChangeOptions } from '../database/rowChanges';
 import type { SqlDatabase } from '../database/sqlDatabase';
-import type { WageOptions } from '../database/wageTotals';
 import type { QueueItem } from './queue/queuedChange';
 import { pickFields } from './requestBodies';
 
@@ -66,7 +65,7 @@ export async function applyQueue(
   database: SqlDatabase,
   ids: readonly string[],
   items: readonly QueueItem[],
-  options: WageOptions,
+  options: RowChangeOptions,
 ): Promise<boolean> {
   const rows = await getRecordRows(database, ids);
   const itemsByRecordId = groupItemsByRecordId(items, ids);
@@ -84,7 +83,7 @@ export async function storeServerRecords(
   database: SqlDatabase,
   serverRecords: readonly ServerRecord[],
   items: readonly QueueItem[],
-  options: WageOptions,
+  options: RowChangeOptions,
 ): Promise<boolean> {
   const ids = serverRecords.map(({ record }) => record.id);
   const rows = await getRecordRows(database, ids);
@@ -97,11 +96,28 @@ export async function storeServerRecords(
   return applyRowChanges(database, changes, options);
 }
 
+/** Returns `before` and `after` without the items that they share at their starts and at their ends. */
+function trimSharedItems(
+  before: readonly QueueItem[],
+  after: readonly QueueItem[],
+): [QueueItem[], QueueItem[]] {
+  const maxCount = Math.min(before.length, after.length);
+  let startCount = 0;
+  let endCount = 0;
+  while (startCount < maxCount && before[startCount] === after[startCount]) startCount += 1;
+  while (startCount + endCount < maxCount && before.at(-1 - endCount) === after.at(-1 - endCount))
+    endCount += 1;
+  const trimItems = (items: readonly QueueItem[]): QueueItem[] =>
+    items.slice(startCount, items.length - endCount);
+  return [trimItems(before), trimItems(after)];
+}
+
 /** Returns the ids of the records whose queued changes differ between two states of the queue. */
 export function findAffectedRecordIds(before: readonly QueueItem[], after: readonly QueueItem[]): string[] {
-  const unmatchedItems = new Map(before.map((item) => [item.id, item]));
+  const [oldItems, newItems] = trimSharedItems(before, after);
+  const unmatchedItems = new Map(oldItems.map((item) => [item.id, item]));
   const affectedIds: string[] = [];
-  for (const item of after) {
+  for (const item of newItems) {
     if (unmatchedItems.get(item.id)?.status !== item.status) affectedIds.push(item.record.id);
     unmatchedItems.delete(item.id);
   }

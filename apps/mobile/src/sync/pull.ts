@@ -1,9 +1,13 @@
+import { canViewFinances } from '@toshdaftar/domain';
+
 import type { SyncPage } from '../api/types';
 import type { AnyRecord, Entity } from '../database/records';
 import { runInTransaction } from '../database/replica';
 import { getReplicaState, setReplicaState, type ReplicaState } from '../database/replicaState';
 import { recalculateWages } from '../database/rowChanges';
 import { replaceHiddenTotals, storeMembers, storePeriods } from '../database/serverOnlyRecords';
+import { recalculateAllTotals } from '../database/totals';
+import { storeMissingUnpaidDates } from '../database/unpaidDates';
 import { listWorkedMonths } from '../database/wageTotals';
 import type { LocalStores } from './localData';
 import { storeServerRecords, type ServerRecord } from './overlay';
@@ -32,7 +36,11 @@ async function storePage(
 ): Promise<{ state: ReplicaState; hasChanges: boolean }> {
   const { currency } = page.business;
   const records = listServerRecords(page);
-  const hasChangedRecords = await storeServerRecords(database, records, queue.getItems(), { currency });
+  const wasComplete = previousState?.isComplete ?? false;
+  // A first sync shows no figure, and each of its pages would sum every earlier month again.
+  const options = { currency, skipsTotals: !wasComplete };
+  const hasChangedRecords = await storeServerRecords(database, records, queue.getItems(), options);
+  if (!wasComplete && !page.hasMore) await recalculateAllTotals(database);
   await storeMembers(database, page.members);
   await storePeriods(database, page.periods);
   const hasChangedHiddenTotals = !page.hasMore && (await replaceHiddenTotals(database, page.hiddenTotals));
@@ -41,7 +49,9 @@ async function storePage(
   const hasNewCurrency = currency !== previousState?.currency;
   if (hasNewCurrency) await recalculateWages(database, await listWorkedMonths(database), { currency });
 
-  const wasComplete = previousState?.isComplete ?? false;
+  const endsNewRecords = !page.hasMore && page.cursor !== previousState?.cursor;
+  if (endsNewRecords && canViewFinances(page.member)) await storeMissingUnpaidDates(database);
+
   const state: ReplicaState = {
     scope: getReplicaScope(page.member),
     syncEpoch: page.syncEpoch,

@@ -1,4 +1,4 @@
-import { findLastPayment, getDebtAges } from '../../src/database/queries/customerDebts';
+import { findDebtAge, findLastPayment, getDebtStarts } from '../../src/database/queries/customerDebts';
 import { createFakeApi } from '../fakes/api/fakeApi';
 import { startSignedInPhone } from '../fakes/testPhone';
 
@@ -16,13 +16,12 @@ function arrangeCustomer(fields) {
       addEntry({ kind: 'sale', division: 'crusher', date, productId, qty: 1, price, ...entry }),
     addPayment: (date, amount, kind = 'payment_in') =>
       addEntry({ kind, division: 'enterprise', date, accountId, amount }),
-    readDebtAge: async () =>
-      (await (await startSignedInPhone(api)).read(getDebtAges, '2026-04-15'))[customerId],
+    readDebtAge: async () => (await startSignedInPhone(api)).read(findDebtAge, '2026-04-15', customerId),
     readLastPayment: async () => (await startSignedInPhone(api)).read(findLastPayment, customerId),
   };
 }
 
-describe('getDebtAges', () => {
+describe('findDebtAge', () => {
   it('settles the opening debt and then the oldest sales', async () => {
     const { addSale, addPayment, readDebtAge } = arrangeCustomer({ openingDebt: 1000 });
     addSale('2026-01-05', 300);
@@ -82,7 +81,7 @@ describe('getDebtAges', () => {
 
     await phone.deleteRecord('entry', payment.id);
 
-    expect((await phone.read(getDebtAges, '2026-04-15'))[customerId].oldestUnpaidDate).toBe('2026-01-10');
+    expect((await phone.read(findDebtAge, '2026-04-15', customerId)).oldestUnpaidDate).toBe('2026-01-10');
   });
 
   it('ages an opening debt that has no entries', async () => {
@@ -105,6 +104,61 @@ describe('getDebtAges', () => {
     addSale('2026-04-10', 900, { customerId: api.addRecord('customer').id });
 
     expect((await readDebtAge()).oldestUnpaidDate).toBe('2026-01-10');
+  });
+});
+
+describe('getDebtStarts', () => {
+  async function arrangeSyncedDebt() {
+    const arrangement = arrangeCustomer();
+    const { customerId } = arrangement.addSale('2026-01-10', 500);
+    arrangement.addSale('2026-03-10', 200);
+    const phone = await startSignedInPhone(arrangement.api);
+    const readDate = async () => (await phone.read(getDebtStarts))[customerId].oldestUnpaidDate;
+    return { ...arrangement, customerId, phone, readDate };
+  }
+
+  it('lists only the customers who owe something', async () => {
+    const { api, customerId, phone } = await arrangeSyncedDebt();
+    api.addRecord('customer', { openingDebt: -100 });
+    await phone.sync();
+
+    expect(await phone.read(getDebtStarts)).toEqual({ [customerId]: { oldestUnpaidDate: '2026-01-10' } });
+  });
+
+  it('has every date stored after a pull', async () => {
+    const { phone } = await arrangeSyncedDebt();
+
+    const rows = await phone.read((database) => database.getAllAsync('SELECT date FROM unpaid_dates', []));
+
+    expect(rows).toEqual([{ date: '2026-01-10' }]);
+  });
+
+  it('follows a payment that is saved offline', async () => {
+    const { accountId, customerId, phone, readDate } = await arrangeSyncedDebt();
+    const payment = { kind: 'payment_in', division: 'enterprise', date: '2026-04-01', amount: 500 };
+    phone.goOffline();
+
+    await phone.createRecord('entry', { ...payment, accountId, customerId });
+
+    expect(await readDate()).toBe('2026-03-10');
+  });
+
+  it('follows a payment from another phone', async () => {
+    const { addPayment, phone, readDate } = await arrangeSyncedDebt();
+    addPayment('2026-04-01', 500);
+
+    await phone.sync();
+
+    expect(await readDate()).toBe('2026-03-10');
+  });
+
+  it('follows a change of the opening debt', async () => {
+    const { customerId, phone, readDate } = await arrangeSyncedDebt();
+    phone.goOffline();
+
+    await phone.updateRecord('customer', customerId, { openingDebt: 100 });
+
+    expect(await readDate()).toBeNull();
   });
 });
 

@@ -10,6 +10,7 @@ import { listCustomers, listWorkers } from '../../src/database/queries/masterRec
 import { createFakeApi } from '../fakes/api/fakeApi';
 import { createPicker, listChoosableRecords, pickCreate, pickWrite } from '../fakes/randomWrites';
 import { startSignedInPhone } from '../fakes/testPhone';
+import { createQuarry } from '../sync/fixtures';
 
 const TODAY = '2026-04-15';
 const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
@@ -104,6 +105,30 @@ describe.each(SEEDS)('after the random writes of seed %d', (seed) => {
     }
 
     expect(lineCount).toBeGreaterThan(0);
+  });
+});
+
+describe('a statement’s summary', () => {
+  it.each([
+    ['2026-01-10', '2026-04-10', { entryCount: 6, soldAmount: 1_110, paidAmount: 75 }],
+    ['2026-01-11', '2026-04-09', { entryCount: 4, soldAmount: 100, paidAmount: 75 }],
+    ['2026-02-01', '2026-02-28', { entryCount: 2, soldAmount: 100, paidAmount: 60 }],
+    ['2026-02-06', '2026-03-01', { entryCount: 2, soldAmount: 60, paidAmount: 80 }],
+    ['2026-04-10', '2026-01-10', { entryCount: 0, soldAmount: 0, paidAmount: 0 }],
+  ])('sums the entries from %s to %s', async (fromDate, toDate, expectedSummary) => {
+    const { api, cash, customer, buildSale } = createQuarry();
+    const cashFields = { division: 'enterprise', accountId: cash.id, customerId: customer.id };
+    api.addRecord('entry', buildSale({ date: '2026-01-10', qty: 1, price: 1_000 }));
+    api.addRecord('entry', buildSale({ date: '2026-02-05', qty: 1, price: 40 }));
+    api.addRecord('entry', buildSale({ date: '2026-02-28', qty: 1, price: 60, accountId: cash.id }));
+    api.addRecord('entry', { ...cashFields, kind: 'payment_in', date: '2026-03-01', amount: 20 });
+    api.addRecord('entry', { ...cashFields, kind: 'refund', date: '2026-03-31', amount: 5 });
+    api.addRecord('entry', buildSale({ date: '2026-04-10', qty: 1, price: 10 }));
+    const phone = await startSignedInPhone(api);
+
+    const summary = await phone.read(findStatementSummary, customer.id, { fromDate, toDate });
+
+    expect(summary).toMatchObject(expectedSummary);
   });
 });
 

@@ -149,6 +149,17 @@ it.each([`ООО "Тош", филиал'); DROP TABLE entries; --`, '007', '{"a"
   },
 );
 
+it('lists a renamed customer under the new name, in the new order', async () => {
+  const { api, customer } = createQuarry();
+  api.addRecord('customer', { name: 'Bekzod' });
+  const phone = await startSignedInPhone(api);
+  await phone.read(listCustomers);
+
+  await phone.updateRecord('customer', customer.id, { name: 'Zafar' });
+
+  expect((await phone.read(listCustomers)).map(({ name }) => name)).toEqual(['Bekzod', 'Zafar']);
+});
+
 it('has the names of deleted records and of members', async () => {
   const { api, customer, foreman } = createQuarry();
   api.deleteRecord('customer', customer.id);

@@ -1,5 +1,13 @@
-import { calculateWageTotals, getMonth, getPostings, RuleError } from '@toshdaftar/domain';
+import {
+  buildStatement,
+  calculateWageTotals,
+  getMonth,
+  getPostings,
+  RuleError,
+  toHundredths,
+} from '@toshdaftar/domain';
 
+import { getDebtStarts } from '../../src/database/queries/customerDebts';
 import { listEntries } from '../../src/database/queries/entries';
 import { listWorkers } from '../../src/database/queries/masterRecords';
 import { respondWithError } from '../fakes/api/failures';
@@ -29,6 +37,15 @@ async function recalculateFromEntries(database) {
     .map((posting) => ({ ...posting, month: getMonth(posting.date), total: posting.value }));
   const paymentRows = rows.filter(({ ledger, total }) => ledger === 'customer' && total < 0);
   rows.push(...paymentRows.map((row) => ({ ...row, ledger: 'customer_payment', total: -row.total })));
+  for (const { entry, paidAmount } of buildStatement({
+    customer: { openingDebt: 0 },
+    earlierTotal: 0,
+    entries,
+  }).rows) {
+    const { customerId: subjectId, division, date } = entry;
+    const total = toHundredths(paidAmount);
+    if (subjectId) rows.push({ ledger: 'customer_paid', subjectId, division, month: getMonth(date), total });
+  }
   for (const workerId of new Set(entries.flatMap(({ workerIds }) => workerIds))) {
     const [worker] = await listWorkers(database, workerId);
     rows.push(...months.flatMap((month) => calculateWageTotals(worker, entries, month, 'UZS')));
@@ -45,6 +62,14 @@ async function expectStoredTotalsToMatch(database) {
     const storedRows = await database.getAllAsync(`SELECT *, subject_id AS subjectId FROM ${table}`, []);
     expect(sumRowsBy(storedRows, fieldNames)).toEqual(sumRowsBy(expectedRows, fieldNames));
   }
+}
+
+async function expectStoredDatesToMatch(database) {
+  const debtStarts = await getDebtStarts(database);
+  await database.execAsync('BEGIN');
+  await database.runAsync('DELETE FROM unpaid_dates', []);
+  expect(debtStarts).toEqual(await getDebtStarts(database));
+  await database.execAsync('ROLLBACK');
 }
 
 async function saveUnlessRefused(phone, write) {
@@ -74,5 +99,6 @@ it.each(SEEDS)('stores totals that equal a recalculation after every step (seed 
     await phone.sync();
 
     await phone.read(expectStoredTotalsToMatch);
+    await phone.read(expectStoredDatesToMatch);
   }
 });

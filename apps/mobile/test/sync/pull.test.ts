@@ -51,6 +51,20 @@ it('stores neither a page nor its cursor when one of them fails', async () => {
   expect(await readCash(phone)).toBe(800_000);
 });
 
+it('has whole totals after a Save between two pages of the first sync', async () => {
+  const { api, buildExpense } = createQuarry();
+  api.addEntries(40, buildExpense({ amount: 1_000 }));
+  api.state.syncPageSize = 15;
+  api.failAlways(/GET \/sync/, (forward, { query }) => (query.since === 0 ? forward() : loseRequest()));
+  const phone = await startSignedInPhone(api);
+  await phone.createRecord('entry', buildExpense({ amount: 500 }));
+  api.clearFailures();
+
+  await phone.sync();
+
+  expect(await readCash(phone)).toBe(959_500);
+});
+
 it('misses nothing on a phone whose clock runs an hour fast', async () => {
   const { api, buildExpense } = createQuarry();
   const phone = await startSignedInPhone(api, api.owner, { clock: createFakeClock('2026-04-15T08:00:00Z') });

@@ -5,6 +5,7 @@ import {
   calculateBalance,
   calculateStatementTotals,
   fromHundredths,
+  getMonth,
   getMonthRange,
   hasPayTerms,
   type Customer,
@@ -53,10 +54,10 @@ export interface PayslipData extends Payslip, DocumentData {
 
 export type DeliveryNoteData = DeliveryNote & DocumentData;
 
-interface CustomerEntrySums {
-  entryCount: number;
-  debtChangeTotal: number;
-  soldTotal: number;
+interface PostingSums {
+  /** A ledger integer. */
+  total: number;
+  count: number;
 }
 
 async function findFirstEntryDate(database: SqlDatabase, customerId: string): Promise<string | null> {
@@ -67,20 +68,26 @@ async function findFirstEntryDate(database: SqlDatabase, customerId: string): Pr
   return row?.date ?? null;
 }
 
-/** The totals are ledger integers. A paid sale posts 0 to its customer, so sales are summed from `income`. */
-async function sumCustomerEntries(
+/** Reads postings only for the first and the last month of the range, and stored totals for those between. */
+async function sumCustomerPostings(
   database: SqlDatabase,
+  ledger: 'customer' | 'customer_paid',
   customerId: string,
   { fromDate, toDate }: DateRange,
-): Promise<CustomerEntrySums> {
-  const [sums] = await database.getAllAsync<CustomerEntrySums>(
-    `SELECT COUNT(*) AS entryCount, IFNULL(SUM(value), 0) AS debtChangeTotal,
-       IFNULL(SUM((SELECT value FROM postings WHERE entry_key = debt.entry_key AND ledger = 'income')), 0)
-         AS soldTotal
-     FROM postings AS debt WHERE ledger = 'customer' AND subject_id = ? AND date BETWEEN ? AND ?`,
-    [customerId, fromDate, toDate],
+): Promise<PostingSums> {
+  const [sums] = await database.getAllAsync<PostingSums>(
+    `SELECT IFNULL(SUM(total), 0) AS total, IFNULL(SUM(posting_count), 0) AS count FROM (
+       SELECT total, posting_count FROM monthly_totals
+       WHERE ledger = ?1 AND subject_id = ?2 AND month > ?5 AND month < ?6
+       UNION ALL
+       SELECT value, 1 FROM postings
+       WHERE ledger = ?1 AND subject_id = ?2 AND date BETWEEN ?3 AND MIN(?4, ?5 || '-31')
+       UNION ALL
+       SELECT value, 1 FROM postings
+       WHERE ledger = ?1 AND subject_id = ?2 AND date BETWEEN ?6 || '-01' AND ?4 AND ?6 > ?5)`,
+    [ledger, customerId, fromDate, toDate, getMonth(fromDate), getMonth(toDate)],
   );
-  return sums ?? { entryCount: 0, debtChangeTotal: 0, soldTotal: 0 };
+  return sums ?? { total: 0, count: 0 };
 }
 
 async function hasPendingDebtChanges(
@@ -100,15 +107,17 @@ export async function findStatementSummary(
   const [customer] = await listMasterRecords(database, 'customer', customerId);
   if (!customer?.isCounted) return null;
   const earlierTotal = await getLedgerTotalBefore(database, 'customer', customerId, range.fromDate);
-  const { entryCount, debtChangeTotal, soldTotal } = await sumCustomerEntries(database, customerId, range);
+  // Every entry of a customer posts to `customer`, a paid sale too.
+  const debtChanges = await sumCustomerPostings(database, 'customer', customerId, range);
+  const paidAmounts = await sumCustomerPostings(database, 'customer_paid', customerId, range);
   return {
     ...calculateStatementTotals({
       openingDebt: calculateBalance(customer.openingDebt, earlierTotal),
-      soldAmount: fromHundredths(soldTotal),
-      closingDebt: calculateBalance(customer.openingDebt, earlierTotal + debtChangeTotal),
+      soldAmount: fromHundredths(debtChanges.total + paidAmounts.total),
+      closingDebt: calculateBalance(customer.openingDebt, earlierTotal + debtChanges.total),
     }),
     ...range,
-    entryCount,
+    entryCount: debtChanges.count,
     customerName: customer.name,
     firstEntryDate: await findFirstEntryDate(database, customerId),
     hasPendingChanges: await hasPendingDebtChanges(database, customer, range.toDate),

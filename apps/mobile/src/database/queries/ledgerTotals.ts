@@ -1,6 +1,6 @@
 import type { Ledger, MonthlyTotal } from '@toshdaftar/domain';
 
-import { joinConditions, JSON_LIST } from '../sql';
+import { joinConditions, JSON_LIST, selectJson } from '../sql';
 import type { SqlDatabase } from '../sqlDatabase';
 
 export interface MonthlyTotalsFilter {
@@ -29,15 +29,17 @@ export async function getLedgerTotals(
     ['ledger = ?', ledger],
     ['subject_id = ?', subjectId],
   ]);
-  const rows = await database.getAllAsync<{ subject_id: string; total: number }>(
-    `SELECT subject_id, SUM(total) AS total
+  const rows = await selectJson<[subjectId: string, total: number][]>(
+    database,
+    `SELECT json_group_array(json_array(subject_id, total)) AS json
      FROM (SELECT subject_id, total FROM totals WHERE ${where.sql}
            UNION ALL
-           SELECT subject_id, total FROM hidden_totals WHERE ${where.sql})
-     GROUP BY subject_id`,
+           SELECT subject_id, total FROM hidden_totals WHERE ${where.sql})`,
     [...where.parameters, ...where.parameters],
   );
-  return new Map(rows.map((row) => [row.subject_id, row.total]));
+  const totals = new Map<string, number>();
+  for (const [id, total] of rows) totals.set(id, (totals.get(id) ?? 0) + total);
+  return totals;
 }
 
 export async function getLedgerTotal(

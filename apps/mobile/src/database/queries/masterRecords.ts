@@ -14,13 +14,7 @@ import {
   type WageBalance,
 } from '@toshdaftar/domain';
 
-import {
-  parseRecordColumns,
-  type RecordColumns,
-  type RecordMap,
-  type SyncState,
-  type WithSyncState,
-} from '../records';
+import { addSyncState, getRecordName, type RecordMap, type SyncState, type WithSyncState } from '../records';
 import { joinConditions } from '../sql';
 import type { SqlDatabase } from '../sqlDatabase';
 import { getLedgerTotals } from './ledgerTotals';
@@ -35,20 +29,34 @@ export type ProductWithStock = WithSyncState<Product> & { stock: number | null }
 export type WorkerWithWages = WithSyncState<VisibleWorker> & { wages: WageBalance | null };
 export type LoanWithOutstanding = WithSyncState<Loan> & { outstandingPrincipal: number };
 
+type StoredRecords<Entity extends MasterEntity> = readonly Readonly<WithSyncState<RecordMap[Entity]>>[];
+
+/** The latest whole list of each entity. Every entry changes some totals, but rarely a record. */
+const parsedLists = new Map<MasterEntity, { json: string; records: unknown }>();
+
+function parseRecords<Entity extends MasterEntity>(json: string): StoredRecords<Entity> {
+  const rows = JSON.parse(json) as [RecordMap[Entity], SyncState<RecordMap[Entity]> | null][];
+  // SQLite's order ignores Cyrillic case, but is close enough to save most of the collator's comparisons.
+  return rows
+    .sort(([left], [right]) => compareNames(getRecordName(left), getRecordName(right)))
+    .map(([record, syncState]) => addSyncState(record, syncState));
+}
+
 export async function listMasterRecords<Entity extends MasterEntity>(
   database: SqlDatabase,
   entity: Entity,
   id?: string,
-): Promise<WithSyncState<RecordMap[Entity]>[]> {
+): Promise<StoredRecords<Entity>> {
   const where = joinConditions([['entity = ?', entity], id === undefined ? ['deleted = 0'] : ['id = ?', id]]);
-  const rows = await database.getAllAsync<RecordColumns & { name: string }>(
-    `SELECT name, record, sync_state FROM master_records WHERE ${where.sql} ORDER BY name, id`,
+  const [row] = await database.getAllAsync<{ pairs: string | null }>(
+    `SELECT group_concat('[' || record || ',' || IFNULL(sync_state, 'null') || ']') AS pairs
+     FROM (SELECT record, sync_state FROM master_records WHERE ${where.sql} ORDER BY name, id)`,
     where.parameters,
   );
-  // SQLite's order ignores Cyrillic case, but is close enough to save most of the collator's comparisons.
-  return rows
-    .sort((left, right) => compareNames(left.name, right.name))
-    .map((row) => parseRecordColumns<RecordMap[Entity]>(row));
+  const json = `[${row?.pairs ?? ''}]`;
+  if (id !== undefined) return parseRecords(json);
+  if (parsedLists.get(entity)?.json !== json) parsedLists.set(entity, { json, records: parseRecords(json) });
+  return parsedLists.get(entity)?.records as StoredRecords<Entity>;
 }
 
 function getCountedOpening(record: Pick<SyncState, 'isCounted'>, openingAmount: number): number {
@@ -59,7 +67,7 @@ export async function listCustomers(database: SqlDatabase, id?: string): Promise
   const totals = await getLedgerTotals(database, 'customer', id);
   return (await listMasterRecords(database, 'customer', id)).map((customer) => {
     const openingDebt = getCountedOpening(customer, customer.openingDebt);
-    return Object.assign(customer, { debt: calculateBalance(openingDebt, totals.get(customer.id) ?? 0) });
+    return { debt: calculateBalance(openingDebt, totals.get(customer.id) ?? 0), ...customer };
   });
 }
 

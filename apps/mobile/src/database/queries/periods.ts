@@ -1,5 +1,6 @@
 import type { PeriodClose } from '@toshdaftar/domain';
 
+import { selectJson } from '../sql';
 import type { SqlDatabase } from '../sqlDatabase';
 
 export async function listPeriods(database: SqlDatabase): Promise<PeriodClose[]> {
@@ -7,10 +8,6 @@ export async function listPeriods(database: SqlDatabase): Promise<PeriodClose[]>
   return rows.map(({ record }) => JSON.parse(record) as PeriodClose);
 }
 
-export async function listClosedPeriodIds(database: SqlDatabase): Promise<string[]> {
-  const rows = await database.getAllAsync<{ id: string }>(
-    `SELECT id FROM periods WHERE status = 'closed'`,
-    [],
-  );
-  return rows.map(({ id }) => id);
+export function listClosedPeriodIds(database: SqlDatabase): Promise<string[]> {
+  return selectJson(database, `SELECT json_group_array(id) AS json FROM periods WHERE status = 'closed'`);
 }

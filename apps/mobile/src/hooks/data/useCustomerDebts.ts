@@ -2,16 +2,18 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { canViewFinances, type DebtAge } from '@toshdaftar/domain';
 
 import {
+  findDebtAge,
   findLastPayment,
-  getDebtAges,
+  getDebtStarts,
   type CustomerPayment,
-  type DebtAges,
+  type DebtStart,
+  type DebtStarts,
 } from '../../database/queries/customerDebts';
 import { useReplicaQuery } from './useReplicaQuery';
 import { useSession } from './useSession';
 import { useToday } from './useToday';
 
-export type { DebtAges };
+export type { DebtStart, DebtStarts };
 
 export interface DebtHistory {
   /** `null` if the customer owes nothing. */
@@ -19,12 +21,11 @@ export interface DebtHistory {
   lastPayment: CustomerPayment | null;
 }
 
-/** Returns the age of every debt. `data` is empty unless `isNeeded` and the member receives every entry. */
-export function useDebtAges(isNeeded: boolean): UseQueryResult<DebtAges> {
-  const today = useToday();
-  const hasAges = canViewFinances(useSession().member) && isNeeded;
-  return useReplicaQuery(['debtAges', today, hasAges], async (database) =>
-    hasAges ? getDebtAges(database, today) : {},
+/** Returns since when each debt is unpaid. `data` is empty unless `isNeeded` and the member receives every entry. */
+export function useDebtStarts(isNeeded: boolean): UseQueryResult<DebtStarts> {
+  const hasStarts = canViewFinances(useSession().member) && isNeeded;
+  return useReplicaQuery(['debtStarts', hasStarts], async (database) =>
+    hasStarts ? getDebtStarts(database) : {},
   );
 }
 
@@ -34,9 +35,8 @@ export function useDebtHistory(customerId: string): UseQueryResult<DebtHistory |
   const hasEveryEntry = canViewFinances(useSession().member);
   return useReplicaQuery(['debtHistory', customerId, today, hasEveryEntry], async (database) => {
     if (!hasEveryEntry) return null;
-    const debtAges = await getDebtAges(database, today, customerId);
     return {
-      debtAge: debtAges[customerId] ?? null,
+      debtAge: await findDebtAge(database, today, customerId),
       lastPayment: await findLastPayment(database, customerId),
     };
   });

@@ -10,7 +10,7 @@ import type { ListSection } from '../../components/lists/SectionedList';
 import { ENTITY_ICONS } from '../../components/records/appearance';
 import { RecordList } from '../../components/records/RecordList';
 import { combineQueries } from '../../components/states/QueryContent';
-import { useDebtAges } from '../../hooks/data/useCustomerDebts';
+import { useDebtStarts } from '../../hooks/data/useCustomerDebts';
 import { useCustomers, type CustomerWithDebt } from '../../hooks/data/useCustomers';
 import { useSession } from '../../hooks/data/useSession';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -56,13 +56,13 @@ export function CustomerListScreen(): ReactElement {
   const order = orders.includes(chosenOrder) ? chosenOrder : 'debt';
   const query = combineQueries({
     customers: useCustomers(),
-    debtAges: useDebtAges(order === 'longestUnpaid'),
+    debtStarts: useDebtStarts(order === 'longestUnpaid'),
   });
-  const debtAges = query.data?.debtAges ?? {};
+  const debtStarts = query.data?.debtStarts ?? {};
 
   const buildSections = (customers: CustomerWithDebt[]): ListSection<CustomerWithDebt>[] => {
     const matches = customers.filter((customer) => matchesBalanceFilter(customer, filter));
-    return [{ key: 'customers', items: sortCustomers(matches, order, debtAges) }];
+    return [{ key: 'customers', items: sortCustomers(matches, order, debtStarts) }];
   };
 
   const filterChips = (
@@ -96,7 +96,7 @@ export function CustomerListScreen(): ReactElement {
         buildSections={buildSections}
         getBalance={({ debt }) => debt}
         renderSummary={(customers) => <DebtTotals customers={customers} />}
-        renderRow={(customer) => <CustomerRow customer={customer} debtAge={debtAges[customer.id]} />}
+        renderRow={(customer) => <CustomerRow customer={customer} debtStart={debtStarts[customer.id]} />}
       />
     </Screen>
   );

@@ -1,9 +1,10 @@
-import { countDaysBetween, type DebtAge } from '@toshdaftar/domain';
+import { countDaysBetween } from '@toshdaftar/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '../../components/lists/joinDetails';
 import { RecordRow } from '../../components/records/RecordRow';
+import type { DebtStart } from '../../hooks/data/useCustomerDebts';
 import type { CustomerWithDebt } from '../../hooks/data/useCustomers';
 import { useToday } from '../../hooks/data/useToday';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -12,17 +13,17 @@ import { useOpenRecord } from '../../hooks/useOpenRecord';
 interface CustomerRowProps {
   customer: CustomerWithDebt;
   /** Shown in place of the phone number. */
-  debtAge?: DebtAge | null;
+  debtStart?: DebtStart;
 }
 
-export function CustomerRow({ customer, debtAge }: CustomerRowProps): ReactElement {
+export function CustomerRow({ customer, debtStart }: CustomerRowProps): ReactElement {
   const { id, name, phoneNumber, active, debt } = customer;
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const { openDetail } = useOpenRecord();
   const today = useToday();
 
-  const describeAge = ({ oldestUnpaidDate }: DebtAge): string => {
+  const describeAge = ({ oldestUnpaidDate }: DebtStart): string => {
     if (oldestUnpaidDate === null) return t('customers.unpaidSinceOpening');
     if (oldestUnpaidDate >= today) return t('customers.unpaidSinceToday');
     return t('customers.unpaidDays', { count: countDaysBetween(oldestUnpaidDate, today) });
@@ -34,7 +35,10 @@ export function CustomerRow({ customer, debtAge }: CustomerRowProps): ReactEleme
       icon="person-outline"
       tone={active ? 'info' : 'textSecondary'}
       title={name}
-      subtitle={joinDetails([!active && t('records.inactive'), debtAge ? describeAge(debtAge) : phoneNumber])}
+      subtitle={joinDetails([
+        !active && t('records.inactive'),
+        debtStart ? describeAge(debtStart) : phoneNumber,
+      ])}
       lineCount={2}
       value={formatAmount(Math.abs(debt))}
       valueTone={debt < 0 ? 'positive' : undefined}

@@ -1,6 +1,6 @@
-import { getDialableNumber, type Customer, type DebtAge } from '@toshdaftar/domain';
+import { getDialableNumber, type Customer } from '@toshdaftar/domain';
 
-import type { DebtAges } from '../../hooks/data/useCustomerDebts';
+import type { DebtStart, DebtStarts } from '../../hooks/data/useCustomerDebts';
 import type { CustomerWithDebt } from '../../hooks/data/useCustomers';
 
 export const CUSTOMER_ORDERS = ['debt', 'name', 'longestUnpaid'] as const;
@@ -25,7 +25,7 @@ function compareDebts(left: CustomerWithDebt, right: CustomerWithDebt): number {
 }
 
 /** An unpaid opening debt has no date, and is older than any that has one. */
-function compareDebtAges(left: DebtAge | null | undefined, right: DebtAge | null | undefined): number {
+function compareDebtStarts(left: DebtStart | undefined, right: DebtStart | undefined): number {
   if (!left || !right || left.oldestUnpaidDate === right.oldestUnpaidDate) return 0;
   return (left.oldestUnpaidDate ?? '') < (right.oldestUnpaidDate ?? '') ? -1 : 1;
 }
@@ -34,11 +34,12 @@ function compareDebtAges(left: DebtAge | null | undefined, right: DebtAge | null
 export function sortCustomers(
   customers: readonly CustomerWithDebt[],
   order: CustomerOrder,
-  debtAges: DebtAges,
+  debtStarts: DebtStarts,
 ): readonly CustomerWithDebt[] {
   if (order === 'name') return customers;
   if (order === 'debt') return [...customers].sort(compareDebts);
   return [...customers].sort(
-    (left, right) => compareDebtAges(debtAges[left.id], debtAges[right.id]) || compareDebts(left, right),
+    (left, right) =>
+      compareDebtStarts(debtStarts[left.id], debtStarts[right.id]) || compareDebts(left, right),
   );
 }
