@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import { hasAnyGrant, hasGrant, type Division } from '@toshdaftar/domain';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
+import { IsTabSelectedContext } from '../hooks/data/IsTabSelectedContext';
 import { useSession } from '../hooks/data/useSession';
 import { CrusherScreen } from '../screens/crusher/CrusherScreen';
 import { EnterpriseScreen } from '../screens/enterprise/EnterpriseScreen';
@@ -14,13 +16,23 @@ import type { TabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
+/** The selected tab stays selected beneath a form, so it has the new figures when the form closes. */
+function TabLayout({ routeKey, children }: PropsWithChildren<{ routeKey: string }>): ReactElement {
+  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  return <IsTabSelectedContext value={isSelected}>{children}</IsTabSelectedContext>;
+}
+
 export function TabNavigator(): ReactElement {
   const { member, business } = useSession();
   const hasTab = (division: Division): boolean =>
     business.divisions.includes(division) && hasGrant(member, division, 'view');
 
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <TabLayout routeKey={route.key}>{children}</TabLayout>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tabs.Screen name="Home" component={hasAnyGrant(member) ? HomeScreen : NoAccessScreen} />
       {hasTab('quarry') && <Tabs.Screen name="Quarry" component={QuarryScreen} />}
       {hasTab('crusher') && <Tabs.Screen name="Crusher" component={CrusherScreen} />}

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createPhoneWithCash } from '../support/cashFlows';
+import { createPhoneWithCash, saveExpense } from '../support/cashFlows';
 import {
   createPhone,
   fill,
@@ -51,6 +51,32 @@ describe('Home', () => {
 
     addExpense();
     await returnToForeground(phone);
+
+    await waitForFigure('Cash and bank', '800 000 UZS');
+  });
+
+  it('shows an entry that another phone saved while a different tab was selected', async () => {
+    const { phone, addExpense } = createPhoneWithCash();
+    await startSignedIn(phone);
+    await waitForFigure('Cash and bank', '1 000 000 UZS');
+    await tap('Enterprise');
+    addExpense();
+    await returnToForeground(phone);
+    await screen.findAllByText('Fuel');
+
+    await tap('Home');
+
+    await waitForFigure('Cash and bank', '800 000 UZS');
+  });
+
+  it('shows a saved entry after a visit to a different tab', async () => {
+    const { phone } = createPhoneWithCash();
+    await startSignedIn(phone);
+    await tap('Enterprise');
+    await tap('Home');
+    await setOnline(phone, false);
+
+    await saveExpense('200000');
 
     await waitForFigure('Cash and bank', '800 000 UZS');
   });

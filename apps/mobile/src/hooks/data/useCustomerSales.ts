@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { Entry } from '@toshdaftar/domain';
 
 import { findLastSale, listCustomerPlates } from '../../database/queries/customerSales';
-import { useReplicaQuery } from './useReplicaQuery';
+import { useReplicaQuery, useReplicaSnapshot } from './useReplicaQuery';
 
 /** Returns the customer's newest sale of the product. `data` is `null` if there is none or an id is missing. */
 export function useLastSale(
@@ -16,7 +16,7 @@ export function useLastSale(
 }
 
 export function useCustomerPlates(customerId: string | null): UseQueryResult<string[]> {
-  return useReplicaQuery(['customerPlates', customerId], async (database) =>
+  return useReplicaSnapshot(['customerPlates', customerId], async (database) =>
     customerId ? listCustomerPlates(database, customerId) : [],
   );
 }

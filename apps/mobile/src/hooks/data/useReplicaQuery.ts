@@ -7,12 +7,13 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { use, useCallback, useId } from 'react';
 
 import type { EntryCursor, Page } from '../../database/queries/entryPages';
 import type { SqlDatabase } from '../../database/sqlDatabase';
 import type { MemberSession } from '../../runtime/memberSession';
 import { REPLICA_QUERY_KEY } from '../../runtime/queryClient';
+import { IsTabSelectedContext } from './IsTabSelectedContext';
 import { useAppSelector, useRuntime } from './useRuntime';
 
 export interface ReplicaQueryOptions {
@@ -27,6 +28,7 @@ export type PagedQueryResult<Item> = UseInfiniteQueryResult<Item[]>;
 interface SharedQueryOptions {
   queryKey: QueryKey;
   enabled: boolean;
+  subscribed: boolean;
   staleTime: number;
   placeholderData: typeof keepPreviousData | undefined;
 }
@@ -43,6 +45,7 @@ function useSharedQueryOptions(key: QueryKey, options: ReplicaQueryOptions): Sha
   return {
     queryKey: [REPLICA_QUERY_KEY, generation, ...key],
     enabled: isReplicaComplete && (options.enabled ?? true),
+    subscribed: use(IsTabSelectedContext),
     staleTime: Infinity,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   };
@@ -59,6 +62,17 @@ export function useReplicaQuery<Result>(
 ): UseQueryResult<Result> {
   const readReplica = useReadReplica();
   return useQuery({ ...useSharedQueryOptions(key, options), queryFn: () => readReplica(read) });
+}
+
+/** Like `useReplicaQuery`, but does not read again after a change. For a form's suggestions, never for a figure. */
+export function useReplicaSnapshot<Result>(
+  key: QueryKey,
+  read: (database: SqlDatabase) => Promise<Result>,
+): UseQueryResult<Result> {
+  const readReplica = useReadReplica();
+  // The id keeps a form that opens later from sharing this result.
+  const options = useSharedQueryOptions([...key, useId()], {});
+  return useQuery({ ...options, staleTime: 'static', queryFn: () => readReplica(read) });
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item, unknown>>): Item[] {
