@@ -2,7 +2,7 @@
 import { toHundredths, toThousandths } from '@toshdaftar/domain';
 
 import type { SyncPage } from '../api/types';
-import { selectJsonRows, upsertRows } from './sql';
+import { selectJson, selectJsonRows, upsertRows } from './sql';
 import type { SqlDatabase } from './sqlDatabase';
 
 export function storeMembers(database: SqlDatabase, members: SyncPage['members']): Promise<void> {
@@ -23,11 +23,11 @@ export async function replaceHiddenTotals(
   const rows = hiddenTotals.map(({ ledger, subjectId, total }) => {
     return [ledger, subjectId, ledger === 'stock' ? toThousandths(total) : toHundredths(total)];
   });
-  const storedRows = await database.getAllAsync<{ ledger: string; subject_id: string; total: number }>(
-    'SELECT ledger, subject_id, total FROM hidden_totals',
-    [],
+  const storedRows = await selectJson<unknown[][]>(
+    database,
+    'SELECT json_group_array(json_array(ledger, subject_id, total)) AS json FROM hidden_totals',
   );
-  const storedKeys = new Set(storedRows.map((row) => [row.ledger, row.subject_id, row.total].join()));
+  const storedKeys = new Set(storedRows.map((row) => row.join()));
   if (rows.length === storedKeys.size && rows.every((row) => storedKeys.has(row.join()))) return false;
 
   await database.runAsync('DELETE FROM hidden_totals', []);
