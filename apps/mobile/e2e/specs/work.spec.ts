@@ -106,7 +106,7 @@ test('a sale is repeated from the "+" sheet', async ({ phone, owner }) => {
   await phone.signIn(owner);
 
   await phone.tap('New entry');
-  await phone.tap('Gravel · 01 A 247 KB');
+  await phone.tap('01 A 247 KB · Gravel');
   await expect(phone.getByRole('textbox', 'Truck')).toHaveValue('01 A 247 KB');
   await phone.tap('Save sale');
 
