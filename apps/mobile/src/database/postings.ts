@@ -54,6 +54,20 @@ export function getStoredPostings(row: RecordRow | null): StoredPosting[] {
   });
 }
 
+function getPostingKey({ entryId, ledger, subjectId, division, month, value }: StoredPosting): string {
+  return [entryId, ledger, subjectId, division, month, value].join();
+}
+
+/** Returns those of `postings` that have no equal in `otherPostings`. */
+export function subtractPostings(
+  postings: readonly StoredPosting[],
+  otherPostings: readonly StoredPosting[],
+): readonly StoredPosting[] {
+  if (postings.length === 0 || otherPostings.length === 0) return postings;
+  const otherKeys = new Set(otherPostings.map(getPostingKey));
+  return postings.filter((posting) => !otherKeys.has(getPostingKey(posting)));
+}
+
 /** Deletes every posting of the entries that `postings` belong to. */
 export async function deletePostings(
   database: SqlDatabase,

@@ -1,4 +1,10 @@
-import { deletePostings, getStoredPostings, insertPostings, type StoredPosting } from './postings';
+import {
+  deletePostings,
+  getStoredPostings,
+  insertPostings,
+  subtractPostings,
+  type StoredPosting,
+} from './postings';
 import { deleteRecordRows, upsertRecordRows, type RecordRow, type RowChange } from './recordRows';
 import type { SqlDatabase } from './sqlDatabase';
 import { recalculateMonthlyTotals, recalculateTotals, type SubjectKey } from './totals';
@@ -77,7 +83,10 @@ export async function applyRowChanges(
   const oldCountedPostings = selectCountedPostings(oldPostings);
   const newCountedPostings = selectCountedPostings(newPostings);
   const countedPostings = [...oldCountedPostings, ...newCountedPostings];
-  await recalculateMonthlyTotals(database, oldCountedPostings, newCountedPostings);
+  // The server's acceptance of a change replaces its postings with equal ones, which changes no sum.
+  const removedPostings = subtractPostings(oldCountedPostings, newCountedPostings);
+  const addedPostings = subtractPostings(newCountedPostings, oldCountedPostings);
+  await recalculateMonthlyTotals(database, removedPostings, addedPostings);
   await deleteUnpaidDates(database, listChangedCustomerIds(figureChanges, countedPostings));
 
   const workedMonths = countedPostings.filter(({ ledger }) => ledger === 'work');
@@ -85,6 +94,6 @@ export async function applyRowChanges(
   await recalculateMonthlyWages(database, workerMonths, options);
 
   if (!options.skipsTotals)
-    await recalculateTotals(database, [...countedPostings, ...getWageKeys(workerMonths)]);
+    await recalculateTotals(database, [...removedPostings, ...addedPostings, ...getWageKeys(workerMonths)]);
   return changes.length > 0;
 }

@@ -25,6 +25,18 @@ it(
   LONG_TEST_TIMEOUT_MS,
 );
 
+it('does not sum a month again when the server accepts an expense', async () => {
+  const { api, buildExpense } = createQuarry();
+  const phone = await startSignedInPhone(api);
+  phone.goOffline();
+  await phone.createRecord('entry', buildExpense());
+  phone.replicaStorage.failAlways(/INTO monthly_totals/);
+
+  await phone.reconnect();
+
+  expect(phone.getQueue()).toEqual([]);
+});
+
 it('stores a sale so compactly that 2,000 take under a third of the storage on Android', async () => {
   const { api, buildSale } = createQuarry();
   const phone = await startSignedInPhone(api);
