@@ -2,6 +2,7 @@ import {
   getEntryReferences,
   getMonth,
   getPostings,
+  getStatementValues,
   groupBy,
   type Division,
   type Ledger,
@@ -41,14 +42,10 @@ export function getStoredPostings(row: RecordRow | null): StoredPosting[] {
   const payments = postings
     .filter(({ ledger, value }) => ledger === 'customer' && value < 0)
     .map(({ subjectId, value }) => ({ ledger: 'customer_payment' as const, subjectId, value: -value }));
-  const soldValue = postings.find(({ ledger }) => ledger === 'income')?.value ?? 0;
+  const { paidValue } = getStatementValues(postings);
   const paidAmounts = postings
-    .filter(({ ledger, value }) => ledger === 'customer' && value !== soldValue)
-    .map(({ subjectId, value }) => ({
-      ledger: 'customer_paid' as const,
-      subjectId,
-      value: soldValue - value,
-    }));
+    .filter(({ ledger }) => ledger === 'customer' && paidValue !== 0)
+    .map(({ subjectId }) => ({ ledger: 'customer_paid' as const, subjectId, value: paidValue }));
   return [...postings, ...references, ...payments, ...paidAmounts].map(({ ledger, subjectId, value }) => {
     return { table, entryId, ledger, subjectId, division: entry.division, month, value };
   });

@@ -1,4 +1,5 @@
 import { calculateBalance } from '../ledgers/balances';
+import type { Ledger, Posting } from '../ledgers/ledgers';
 import { getPostings } from '../ledgers/postings';
 import type { Entry } from '../model/entry';
 import type { Customer } from '../model/masterRecords';
@@ -38,8 +39,12 @@ export function calculateStatementTotals(totals: Omit<StatementTotals, 'paidAmou
   return { ...totals, paidAmount: sumMoney([totals.openingDebt, totals.soldAmount, -totals.closingDebt]) };
 }
 
-function getDebtChange(entry: Entry): number {
-  return fromHundredths(getPostings(entry).find(({ ledger }) => ledger === 'customer')?.value ?? 0);
+/** Returns what one entry's `postings` add to the two columns of a statement, as ledger integers. */
+export function getStatementValues(postings: readonly Posting[]): { soldValue: number; paidValue: number } {
+  const getValue = (ledger: Ledger): number =>
+    postings.find((posting) => posting.ledger === ledger)?.value ?? 0;
+  const soldValue = getValue('income');
+  return { soldValue, paidValue: soldValue - getValue('customer') };
 }
 
 export function buildStatement({ customer, earlierTotal, entries }: StatementInput): Statement {
@@ -47,10 +52,9 @@ export function buildStatement({ customer, earlierTotal, entries }: StatementInp
   const rows: StatementRow[] = [];
   let debt = openingDebt;
   for (const entry of entries) {
-    const debtChange = getDebtChange(entry);
-    const soldAmount = entry.kind === 'sale' ? entry.amount : 0;
-    debt = sumMoney([debt, debtChange]);
-    rows.push({ entry, soldAmount, paidAmount: sumMoney([soldAmount, -debtChange]), debt });
+    const { soldValue, paidValue } = getStatementValues(getPostings(entry));
+    debt = calculateBalance(debt, soldValue - paidValue);
+    rows.push({ entry, soldAmount: fromHundredths(soldValue), paidAmount: fromHundredths(paidValue), debt });
   }
 
   const soldAmount = sumMoney(rows.map((row) => row.soldAmount));
