@@ -67,7 +67,7 @@ export async function listCustomers(database: SqlDatabase, id?: string): Promise
   const totals = await getLedgerTotals(database, 'customer', id);
   return (await listMasterRecords(database, 'customer', id)).map((customer) => {
     const openingDebt = getCountedOpening(customer, customer.openingDebt);
-    return { debt: calculateBalance(openingDebt, totals.get(customer.id) ?? 0), ...customer };
+    return { ...customer, debt: calculateBalance(openingDebt, totals.get(customer.id) ?? 0) };
   });
 }
 
