@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 
 /** The first element of the key of every query that reads the replica. */
 export const REPLICA_QUERY_KEY = 'replica';
@@ -13,12 +13,25 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Resolves when the mounted screens have read again. It never rejects. */
+function hasSeveralPages({ state }: Query): boolean {
+  const data = state.data as Partial<InfiniteData<unknown>> | null | undefined;
+  return (data?.pages?.length ?? 0) > 1;
+}
+
+/**
+ * Resolves when the mounted screens have read again. A list that was scrolled past its first page follows in the
+ * background, so that a Save does not take longer with each loaded page. It never rejects.
+ */
 export function invalidateReplicaQueries(queryClient: QueryClient): Promise<void> {
   // A screen that mounts later must not start from an outdated result: a form would keep it as its values.
   queryClient.removeQueries({
     queryKey: [REPLICA_QUERY_KEY],
     predicate: (query) => query.getObserversCount() === 0 && query.state.data !== undefined,
   });
-  return queryClient.invalidateQueries({ queryKey: [REPLICA_QUERY_KEY] });
+  const shortReads = queryClient.invalidateQueries({
+    queryKey: [REPLICA_QUERY_KEY],
+    predicate: (query) => !hasSeveralPages(query),
+  });
+  void queryClient.invalidateQueries({ queryKey: [REPLICA_QUERY_KEY], predicate: hasSeveralPages });
+  return shortReads;
 }
