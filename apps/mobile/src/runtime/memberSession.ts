@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { BusinessChanges, PasswordChange, VisibleBusiness } from '@toshdaftar/domain';
 
 import { createApiClient, type ApiClient } from '../api/apiClient';
-import { isSessionError } from '../api/errors';
+import { isSessionError, UnreachableError } from '../api/errors';
 import type { ReplicaState } from '../database/replicaState';
 import type { SqlDatabase } from '../database/sqlDatabase';
 import { queueChanged } from '../store/queueSlice';
@@ -114,13 +114,16 @@ export function createMemberSession(
 
   async function runCycle(): Promise<boolean> {
     const { token } = session.get();
+    const { reconnectionCount } = store.getState().sync;
     try {
       await runSyncCycle(context);
       if (isDebtComparisonDue) isDebtComparisonDue = !(await verifyDebts(context));
       store.dispatch(syncEnded(null));
       return true;
     } catch (error) {
-      await handleCycleError(error, token);
+      // A request of the lost connection can time out after a reconnection, which has requested its own cycle.
+      const hasReconnected = store.getState().sync.reconnectionCount !== reconnectionCount;
+      if (!(hasReconnected && error instanceof UnreachableError)) await handleCycleError(error, token);
       return false;
     }
   }

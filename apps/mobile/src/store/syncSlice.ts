@@ -6,6 +6,8 @@ import { signedOut } from './sessionSlice';
 
 interface SyncSliceState {
   isOnline: boolean;
+  /** Grows whenever the phone comes back online. */
+  reconnectionCount: number;
   /** Why the latest sync failed, or `null`. */
   errorCode: ErrorCode | null;
   /** Whether the phone's clock, from which forms take their default date, differed from the server's. */
@@ -19,6 +21,7 @@ interface SyncSliceState {
 
 const initialState: SyncSliceState = {
   isOnline: true,
+  reconnectionCount: 0,
   errorCode: null,
   isClockWrong: false,
   isFirstSyncComplete: false,
@@ -32,6 +35,11 @@ export const syncSlice = createSlice({
   initialState,
   reducers: {
     connectivityChanged(state, { payload }: PayloadAction<boolean>) {
+      if (payload && !state.isOnline) {
+        state.reconnectionCount += 1;
+        // A request that failed without a connection says nothing about the server.
+        if (state.errorCode === 'unreachable') state.errorCode = null;
+      }
       state.isOnline = payload;
     },
     syncEnded(state, { payload }: PayloadAction<ErrorCode | null>) {
