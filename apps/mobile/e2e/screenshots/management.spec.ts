@@ -206,6 +206,18 @@ test('close period', async ({ phone, server, emptyOwner, hasExtremeData, capture
   await capture('periods-offline');
 });
 
+test('stock below zero in a period', async ({ phone, emptyOwner, hasExtremeData, capture, t }) => {
+  await addSalesWithProblems(emptyOwner, hasExtremeData ? EXTREME_VALUES : USUAL_VALUES);
+  await phone.signIn(emptyOwner);
+  await phone.openFromMore(t('more.closePeriod'));
+  await phone.tap(t('periods.checkData'));
+  await phone.getByText(t('periods.negativeStockHint')).scrollIntoViewIfNeeded();
+  await capture('periods-negative-stock');
+  await phone.tap(t('periods.problems.negativeStock'));
+  await phone.tap(t('products.adjustStock'));
+  await capture('periods-adjustment-form');
+});
+
 test('closing the current month', async ({ phone, emptyOwner, capture, t }) => {
   await phone.signIn(emptyOwner);
   await phone.openFromMore(t('more.closePeriod'));
@@ -239,6 +251,7 @@ test('unsent entries of a period', async ({ phone, emptyOwner, hasExtremeData, c
   await foreman.callApi('PUT', '/sync/status', { pendingPeriodIds: [periodId] });
   await phone.tap(t('periods.checkData'));
   await expect(phone.getByText(t('periods.problems.otherPhone'))).toBeVisible();
+  await phone.getByText(t('periods.otherPhoneHint')).scrollIntoViewIfNeeded();
   await capture('periods-unsent');
 });
 

@@ -3,8 +3,8 @@ import { expect, test } from '../support/demoFixtures';
 
 const CUSTOMER_NAME = 'Nurobod Beton Qurilish Materiallari MChJ';
 
-/** One credit sale of haulage today, to a customer who has also paid into Enterprise. */
-async function addSale(owner) {
+/** One credit sale of haulage today, to a customer who has also paid today, in `paymentDivision`. */
+async function addSale(owner, paymentDivision = 'enterprise') {
   const customer = await owner.addRecord('customer', { name: CUSTOMER_NAME, openingDebt: 888_888_888_888 });
   const product = await owner.addRecord('product', {
     name: 'Yuk tashish',
@@ -16,7 +16,7 @@ async function addSale(owner) {
   const account = await owner.addRecord('account', { name: 'Kassa', type: 'cash' });
   await owner.addRecord('entry', {
     kind: 'payment_in',
-    division: 'enterprise',
+    division: paymentDivision,
     customerId: customer.id,
     accountId: account.id,
     amount: 111_111_111_111,
@@ -77,4 +77,26 @@ test('a closed period with a deleted sale', async ({ phone, emptyOwner, capture,
   await phone.fill(t('search.input'), sale.id.slice(0, 8));
   await expect(phone.getRow(t('search.deleted'))).toBeVisible();
   await capture('search-deleted-sale');
+});
+
+test('a credit sale with a same-day payment', async ({ phone, emptyOwner, capture, t }) => {
+  await addSale(emptyOwner, 'quarry');
+  await emptyOwner.addRecord('customer', { name: 'Baraka' });
+  await phone.signIn(emptyOwner);
+  await phone.getRow(t('terms.onCredit')).first().click();
+  await phone.tap(t('common.delete'));
+  await capture('sale-payment-delete-dialog');
+  await phone.tap(t('common.cancel'));
+
+  await phone.tap(t('common.edit'));
+  await expect(phone.getByRole('button', t('sales.save'))).toBeVisible();
+  await phone.getRow(CUSTOMER_NAME).click();
+  await phone.tap('Baraka');
+  await phone.tap(t('sales.save'));
+  await capture('sale-payment-customer-dialog');
+  await phone.tap(t('common.cancel'));
+
+  await phone.tap(t('sales.paymentModes.paid'));
+  await phone.tap(t('sales.save'));
+  await capture('sale-payment-paid-dialog');
 });

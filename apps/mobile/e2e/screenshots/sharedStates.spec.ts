@@ -66,3 +66,65 @@ test('a failed read of the local database', async ({ phone, owner, capture, t })
   await phone.tap(t('common.retry'));
   await expect(saleRow).toBeVisible();
 });
+
+test('a wrong clock', async ({ phone, emptyOwner, server, capture, t }) => {
+  // A browser, unlike a phone, hides the Date header of another origin unless it is exposed.
+  await phone.page.route(`${server.url}/**`, async (route) => {
+    const response = await route.fetch();
+    const date = new Date('2020-01-01').toUTCString();
+    await route.fulfill({
+      response,
+      headers: { ...response.headers(), date, 'access-control-expose-headers': 'date' },
+    });
+  });
+  await phone.signIn(emptyOwner);
+  await expect(phone.getByText(t('queue.clockWrong'))).toBeVisible();
+  await capture('state-wrong-clock');
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('toasts', async ({ phone, emptyOwner, capture, t }) => {
+  await emptyOwner.addRecord('account', { name: 'Kassa', type: 'cash', openingBalance: 5_000_000 });
+  await phone.signIn(emptyOwner);
+  await phone.openNewEntry('expense');
+  await phone.fill(t('terms.fields.amount'), '350000');
+  await phone.tap(t('common.save'));
+  await capture('toast-success', { showsToast: true });
+
+  await phone.openFromMore(t('more.closePeriod'));
+  await phone.page.route('**/periods/*/check', (route) => route.abort());
+  await phone.tap(t('periods.checkData'));
+  await expect(phone.page.getByRole('status')).toContainText(t('errors.unreachable'));
+  await capture('toast-error', { showsToast: true });
+});
+
+test('a picker without options, and a division that is switched off', async ({
+  phone,
+  emptyOwner,
+  capture,
+  t,
+}) => {
+  await phone.signIn(await emptyOwner.addStaff({ quarry: { create: true } }));
+  await phone.openNewEntry('sale');
+  await phone.getByText(t('records.askOwner.worker')).scrollIntoViewIfNeeded();
+  await capture('sale-form-no-workers');
+  await phone.goBack();
+  await phone.openNewEntry('expense');
+  await phone.fill(t('terms.fields.amount'), '350000');
+  await phone.tap(t('common.save'));
+  await expect(phone.getByRole('alert')).toHaveText(t('records.askOwner.account'));
+  await capture('expense-form-no-accounts');
+
+  await phone.setAirplaneMode(true);
+  await emptyOwner.addRecord('account', { name: 'Kassa', type: 'cash' });
+  await phone.setAirplaneMode(false);
+  await phone.tap('Kassa');
+  await phone.setAirplaneMode(true);
+  await phone.tap(t('common.save'));
+  await expect(phone.getByRole('tab', t('home.tab'))).toBeVisible();
+  await emptyOwner.callApi('PATCH', '/business', { divisions: ['crusher', 'enterprise'] });
+  await phone.setAirplaneMode(false);
+  await phone.getRow(t('queue.rejectedCount', { count: 1 })).click();
+  await expect(phone.getByText(t('queue.retryHints.division_disabled'))).toBeVisible();
+  await capture('queue-division-disabled');
+});

@@ -159,3 +159,22 @@ test('workers as a foreman sees them', async ({ phone, foreman, capture, t }) =>
   await expect(phone.getByText(t('attendance.daysInOwnDivisions'))).toBeVisible();
   await capture('workers-detail-foreman');
 });
+
+test('a rate that reaches into a closed month', async ({ phone, emptyOwner, capture, t }) => {
+  const worker = await emptyOwner.addRecord('worker', { name: 'Akmal', payBasis: 'daily', rate: 150_000 });
+  const { date } = await emptyOwner.addRecord('entry', {
+    kind: 'attendance',
+    division: 'quarry',
+    workerIds: [worker.id],
+  });
+  await emptyOwner.callApi('POST', `/periods/quarry_${date.slice(0, 7)}/close`, {});
+  await phone.signIn(emptyOwner);
+  await phone.openFromMore(t('more.workers'));
+  await phone.tap('Akmal');
+  await phone.tap(t('workers.views.terms'));
+  await phone.tap(t('workers.changeRate'));
+  await phone.fill(t('workers.rate'), '200000');
+  await phone.tap(t('common.save'));
+  await expect(phone.getByText(t('workers.closedRateDate'))).toBeVisible();
+  await capture('workers-form-closed-month');
+});

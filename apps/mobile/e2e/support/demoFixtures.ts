@@ -40,10 +40,10 @@ export const test = e2eTest.extend({
     await provide(newOwner);
   },
 
-  /** Saves the phone's screen as `screenshots/<language>/<name>.png`, once any toast is gone. */
+  /** Saves the phone's screen as `screenshots/<language>/<name>.png`, once any toast is gone, unless `showsToast`. */
   capture: async ({ phone, language }, provide) => {
-    await provide(async (name) => {
-      await expect(phone.page.getByRole('status')).toBeHidden();
+    await provide(async (name, { showsToast = false } = {}) => {
+      await expect(phone.page.getByRole('status')).toBeVisible({ visible: showsToast });
       await phone.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
       await phone.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, language, `${name}.png`) });
     });

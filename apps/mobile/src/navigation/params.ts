@@ -4,6 +4,11 @@ export interface DetailParams {
   id: string;
 }
 
+export interface ProductDetailParams extends DetailParams {
+  /** What "Adjust stock" starts with, in place of today and the product's division. */
+  adjustmentDefaults?: { date: string; division: Division };
+}
+
 export interface RecordFormParams {
   /** The record to edit. Without it the form creates one. */
   id?: string;
@@ -18,6 +23,8 @@ export interface EntryFormParams {
   /** For a form that serves several kinds. */
   kind?: EntryKind;
   division?: Division;
+  /** The date that a new entry starts with, in place of today. */
+  date?: string;
   /** The account that a new entry starts with. */
   accountId?: string;
 }

@@ -11,6 +11,7 @@ import {
   startSignedIn,
   tap,
 } from '../support/renderApp';
+import { waitForServerEntries } from '../support/workFlows';
 
 /** Today is 15 April. The quarry has one extraction of 100 t, in March. */
 function createQuarry() {
@@ -88,6 +89,46 @@ describe('Check data', () => {
 
     expect(await screen.findByText('31 Mar · −12 t · Gravel')).toBeOnTheScreen();
     expect(screen.getByLabelText('Close')).toBeDisabled();
+  });
+
+  async function adjustNegativeStock() {
+    await checkData();
+    await tap('Stock is below zero');
+    await tap('Adjust stock');
+    await fill('Quantity', '12');
+    await fill('Reason', 'Recount');
+    await tap('Save');
+  }
+
+  it('says how to solve stock below zero', async () => {
+    await openClosePeriod(({ addSale }) => addSale(112));
+
+    await checkData();
+
+    expect(await screen.findByText(/^Add the missing extraction or production/)).toBeOnTheScreen();
+  });
+
+  it('records the adjustment of stock below zero on the period’s last day and in its division', async () => {
+    const { phone } = await openClosePeriod(({ api, product, addSale }) => {
+      addSale(112);
+      api.updateRecord('product', product.id, { divisionIds: ['crusher'] });
+    });
+
+    await adjustNegativeStock();
+
+    await waitForServerEntries(phone, 'adjustment', [{ date: '2026-03-31', division: 'quarry' }]);
+  });
+
+  it('dates that adjustment today in the current month', async () => {
+    const { phone } = await openClosePeriod(({ api, addSale }) =>
+      api.updateRecord('entry', addSale(112).id, { date: '2026-04-10' }),
+    );
+    await tap('Choose a month');
+    await tap('April 2026');
+
+    await adjustNegativeStock();
+
+    await waitForServerEntries(phone, 'adjustment', [{ date: '2026-04-15' }]);
   });
 
   it('runs again by itself when the owner comes back from fixing an entry', async () => {
@@ -184,6 +225,19 @@ describe('Check data', () => {
     await tap('Unsent entries on another phone');
 
     expect(await screen.findByText('jasur')).toBeOnTheScreen();
+  });
+
+  it('says what to do on the other phone', async () => {
+    await openClosePeriod(({ api }) => {
+      const { uid } = api.addStaff({ quarry: { create: true } });
+      api.state.pendingPeriodIdsByUid.set(uid, ['quarry_2026-03']);
+    });
+
+    await checkData();
+
+    expect(
+      await screen.findByText(/send, fix or discard its entries under “Unsent entries”/),
+    ).toBeOnTheScreen();
   });
 
   it('passes with a warning, which links to the earlier open month', async () => {

@@ -94,6 +94,21 @@ describe('the queue', () => {
     await waitFor(() => expect(listServerRecords(phone, 'entry')).toMatchObject([{ amount: 150_000 }]));
   });
 
+  it('offers a retry hint in place of Fix after the division was switched off', async () => {
+    const { phone } = createPhoneWithCash();
+    await startSignedIn(phone, phone.api.addStaff({ quarry: { create: true } }));
+    await setOnline(phone, false);
+    await saveExpense('200000');
+    await screen.findByText('pending');
+
+    phone.api.updateBusiness({ divisions: ['crusher', 'enterprise'] });
+    await setOnline(phone, true);
+    await tap('1 entry needs attention');
+
+    await screen.findByText('Once the owner switches the division back on, tap Retry.');
+    expect(screen.queryByText('Fix')).toBeNull();
+  });
+
   it('offers no Fix after the member has lost the permission', async () => {
     const { phone } = createPhoneWithCash();
     const foreman = phone.api.addStaff({ quarry: { create: true } });

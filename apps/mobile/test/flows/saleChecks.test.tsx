@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { fill, openNewEntry, returnToForeground, setOnline, startSignedIn, tap } from '../support/renderApp';
+import {
+  createPhone,
+  fill,
+  openNewEntry,
+  returnToForeground,
+  setOnline,
+  startSignedIn,
+  tap,
+} from '../support/renderApp';
 import { selectOption } from '../support/selectOption';
 import {
   addNote,
@@ -29,7 +37,9 @@ describe('a price outside the limits', () => {
 
     await saveGravelSale({ price });
 
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(`${expectedMessage}. Only the owner can approve this price.`),
+    ).toBeOnTheScreen();
     await waitForServerEntries(phone, 'sale', []);
   });
 
@@ -155,6 +165,118 @@ describe('editing a sale', () => {
     await tap('Save sale');
 
     await waitForServerEntries(phone, 'sale', [{ productId: sand.id, unit: 'm3', density: 1.6, tonnes: 16 }]);
+  });
+});
+
+describe('a credit sale whose customer paid on the same day', () => {
+  async function openSale(paymentFields = {}) {
+    const { phone, addSale, cash, customer } = createStockedPhone();
+    phone.api.addRecord('customer', { name: 'Baraka' });
+    phone.api.addRecord('entry', {
+      kind: 'payment_in',
+      division: 'quarry',
+      customerId: customer.id,
+      accountId: cash.id,
+      amount: 200_000,
+      ...paymentFields,
+    });
+    addSale();
+    await startSignedIn(phone);
+    await tap(/On credit/);
+    await screen.findByLabelText('Edit');
+    return { phone, cash };
+  }
+
+  async function saveAsPaidNow() {
+    await tap('Edit');
+    await tap('Paid now');
+    await tap('Save sale');
+  }
+
+  it('names the payment in the Delete dialog', async () => {
+    await openSale();
+
+    await tap('Delete');
+
+    expect(await screen.findByText(/This customer paid 200 000 UZS/)).toBeOnTheScreen();
+  });
+
+  it('stays on credit when the question about Paid now is declined', async () => {
+    const { phone } = await openSale();
+    await saveAsPaidNow();
+    await screen.findByText(/paid 200 000 UZS.*counted twice/);
+
+    await tap('Cancel');
+
+    await screen.findByLabelText('Save sale');
+    await waitForServerEntries(phone, 'sale', [{ accountId: null }]);
+  });
+
+  it('becomes paid once the question is confirmed', async () => {
+    const { phone, cash } = await openSale();
+    await saveAsPaidNow();
+
+    await tap('Save');
+
+    await waitForServerEntries(phone, 'sale', [{ accountId: cash.id }]);
+  });
+
+  it('asks before it moves to another customer', async () => {
+    await openSale();
+    await tap('Edit');
+    await tap(/^Customer, /);
+    await tap('Baraka');
+
+    await tap('Save sale');
+
+    expect(await screen.findByText(/^The previous customer paid 200 000 UZS/)).toBeOnTheScreen();
+  });
+
+  it('saves any other edit without a question', async () => {
+    const { phone } = await openSale();
+    await tap('Edit');
+    await fill('Quantity', '12');
+
+    await tap('Save sale');
+
+    await waitForServerEntries(phone, 'sale', [{ qty: 12 }]);
+  });
+
+  it.each([{ date: '2026-04-14' }, { division: 'enterprise' }])(
+    'ignores a payment with %j',
+    async (paymentFields) => {
+      const { phone, cash } = await openSale(paymentFields);
+
+      await saveAsPaidNow();
+
+      await waitForServerEntries(phone, 'sale', [{ accountId: cash.id }]);
+    },
+  );
+});
+
+describe('a picker without options, for a member who may not add any', () => {
+  it('says to ask the owner for a worker', async () => {
+    const phone = createPhone();
+    await startSignedIn(phone, addForeman(phone));
+
+    await openNewEntry('Sale');
+
+    expect(
+      await screen.findByText('There is no worker to choose. Ask the owner to add one.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('says to ask the owner for an account in place of "This is required"', async () => {
+    const phone = createPhone();
+    await startSignedIn(phone, addForeman(phone));
+    await openNewEntry('Expense');
+    await fill('Amount', '1000');
+
+    await tap('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'There is no account to choose. Ask the owner to add one.',
+    );
   });
 });
 

@@ -145,7 +145,7 @@ describe('the worker form', () => {
 
     await changeRateFromMarch('200000', '3 March');
 
-    expect(await screen.findByText('This would change a closed period')).toBeOnTheScreen();
+    expect(await screen.findByText(/closed month. Choose a later date, or reopen/)).toBeOnTheScreen();
   });
 });
 

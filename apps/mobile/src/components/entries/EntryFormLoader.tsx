@@ -93,7 +93,7 @@ export function EntryFormLoader({ kind, params = {}, children }: EntryFormLoader
       commonValues: {
         kind: entry?.kind ?? kind,
         division,
-        date: entry?.date ?? today,
+        date: entry?.date ?? params.date ?? today,
         note: entry?.note ?? '',
       },
       defaultAccountId: entry?.accountId ?? params.accountId ?? chooseAccountId(accounts, recentEntries),

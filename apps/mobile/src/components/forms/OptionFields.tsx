@@ -47,10 +47,11 @@ interface ShowAllChipProps {
   onPress: () => void;
 }
 
-/** The last chip of a field: "All", or the creation of the first option while there is none. */
-export function ShowAllChip({ label, isEmpty, creation, onPress }: ShowAllChipProps): ReactElement {
+/** The last chip of a field: "All", or the creation of the first option while there is none, if permitted. */
+export function ShowAllChip({ label, isEmpty, creation, onPress }: ShowAllChipProps): ReactElement | null {
   const { t } = useTranslation();
-  if (isEmpty && creation) {
+  if (isEmpty) {
+    if (!creation) return null;
     return <Chip role="button" icon="add" label={creation.label} onPress={() => creation.onCreate('')} />;
   }
   return (
@@ -64,6 +65,7 @@ export function ShowAllChip({ label, isEmpty, creation, onPress }: ShowAllChipPr
 }
 
 interface OptionChoice {
+  hint: string | undefined;
   error: string | undefined;
   openSheet: () => void;
   sheetProps: ComponentProps<typeof OptionSheet>;
@@ -73,7 +75,8 @@ interface OptionChoice {
 function useOptionChoice<Values extends FieldValues, Fields>(
   props: OptionFieldProps<Values, Fields>,
 ): OptionChoice {
-  const { label, options, entity } = props;
+  const { label, hint, options, entity } = props;
+  const { t } = useTranslation();
   const { value, error, selectValue } = useChoice(props);
   const { openSheet, sheetProps } = useSheet();
   const creation = useRecordCreation(
@@ -81,8 +84,12 @@ function useOptionChoice<Values extends FieldValues, Fields>(
     options.map((option) => option.value),
     selectValue,
   );
+  const hasRecords = options.some((option) => option.value !== null);
+  const askOwnerText = entity && !creation && !hasRecords ? t(`records.askOwner.${entity}`) : undefined;
   return {
-    error,
+    // A field with a "none" option may stay empty, so it mentions the owner only in its error.
+    hint: options.length === 0 ? (askOwnerText ?? hint) : hint,
+    error: error && (askOwnerText ?? error),
     openSheet,
     sheetProps: { ...sheetProps, title: label, options, value, onChange: selectValue, creation },
   };
@@ -92,8 +99,8 @@ function useOptionChoice<Values extends FieldValues, Fields>(
 export function RecentChipsField<Values extends FieldValues, Fields>(
   props: OptionFieldProps<Values, Fields> & ChipSelection,
 ): ReactElement {
-  const { name, label, hint, options } = props;
-  const { error, openSheet, sheetProps } = useOptionChoice(props);
+  const { name, label, options } = props;
+  const { hint, error, openSheet, sheetProps } = useOptionChoice(props);
   const { value, onChange, creation } = sheetProps;
 
   return (
@@ -121,8 +128,8 @@ export function RecentChipsField<Values extends FieldValues, Fields>(
 export function LookupField<Values extends FieldValues, Fields>(
   props: OptionFieldProps<Values, Fields> & { icon: IconName; placeholder: string },
 ): ReactElement {
-  const { name, label, hint, options, icon, placeholder } = props;
-  const { error, openSheet, sheetProps } = useOptionChoice(props);
+  const { name, label, options, icon, placeholder } = props;
+  const { hint, error, openSheet, sheetProps } = useOptionChoice(props);
   const selectedOption = options.find(({ value }) => value === sheetProps.value);
 
   return (

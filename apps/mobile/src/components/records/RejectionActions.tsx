@@ -15,8 +15,13 @@ import { joinDetails } from '../lists/joinDetails';
 import { useAction } from '../overlays/useAction';
 import { useChangeSummary } from './useChangeSummary';
 
-/** The refusals that the owner can lift, after which the unchanged entry is accepted. */
-const OWNER_RESOLVABLE_CODES = ['permission_denied', 'period_closed', 'price_limit'] as const;
+/** The codes and reasons of refusals that the owner can lift, after which the unchanged entry is accepted. */
+const OWNER_RESOLVABLE_CAUSES = [
+  'permission_denied',
+  'period_closed',
+  'price_limit',
+  'division_disabled',
+] as const;
 
 interface RejectionActionsProps {
   change: QueueItem;
@@ -26,6 +31,8 @@ interface RejectionActionsProps {
 /** Returns `false` if the form of `change` would refuse any values. */
 function canFixChange(change: QueueItem, member: Member): boolean {
   if (change.action === 'delete' || change.rejection?.code === 'record_deleted') return false;
+  // A form cannot move an entry to another division.
+  if (change.entity === 'entry' && change.rejection?.reason === 'division_disabled') return false;
   const grant = change.action === 'create' ? 'create' : 'edit';
   return change.entity === 'entry'
     ? hasGrant(member, change.record.division, grant)
@@ -40,7 +47,9 @@ export function RejectionActions({ change, onDiscarded }: RejectionActionsProps)
   const summarizeChange = useChangeSummary();
   const { openEntryEditForm, openRecordForm } = useOpenRecord();
   const { retryChange, discardChange, getDependents } = useQueueActions();
-  const hintCode = OWNER_RESOLVABLE_CODES.find((code) => code === change.rejection?.code);
+  const resolvableCause = OWNER_RESOLVABLE_CAUSES.find(
+    (cause) => cause === change.rejection?.code || cause === change.rejection?.reason,
+  );
   const { formatMoney } = useFormatters();
   const { data: partPayment } = useEntry(change.partPaymentId);
 
@@ -77,9 +86,9 @@ export function RejectionActions({ change, onDiscarded }: RejectionActionsProps)
 
   return (
     <Stack gap="sm">
-      {hintCode && (
+      {resolvableCause && (
         <AppText variant="secondary" tone="textPrimary">
-          {t(`queue.retryHints.${hintCode}`)}
+          {t(`queue.retryHints.${resolvableCause}`)}
         </AppText>
       )}
       <ButtonRow>

@@ -41,8 +41,9 @@ export function WorkerChipsField(props: WorkFormProps): ReactElement {
   const { openSheet, closeSheet, sheetProps } = useSheet();
   const division = useWatch({ control: props.form.control, name: 'division' });
   const selection = useWorkerSelection(props);
-  const { workers, selectedIds } = selection;
+  const { workers, selectedIds, creation, error } = selection;
   const label = t('terms.fields.workers');
+  const askOwnerText = workers.length === 0 && !creation ? t('records.askOwner.worker') : undefined;
 
   const isSelected = ({ id }: VisibleWorker): boolean => selectedIds.includes(id);
   const recentWorkers = props.data.recentEntries
@@ -53,16 +54,11 @@ export function WorkerChipsField(props: WorkFormProps): ReactElement {
   );
 
   const showAllChip = (
-    <ShowAllChip
-      label={label}
-      isEmpty={workers.length === 0}
-      creation={selection.creation}
-      onPress={openSheet}
-    />
+    <ShowAllChip label={label} isEmpty={workers.length === 0} creation={creation} onPress={openSheet} />
   );
 
   return (
-    <Field name="workerIds" label={label} error={selection.error}>
+    <Field name="workerIds" label={label} hint={askOwnerText} error={error && (askOwnerText ?? error)}>
       <ChipGroup trailingChip={showAllChip}>
         {chipWorkers.map((worker) => (
           <Chip

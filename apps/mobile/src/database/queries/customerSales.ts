@@ -44,3 +44,18 @@ export async function listCustomerPlates(database: SqlDatabase, customerId: stri
   );
   return rows.map(({ plate }) => plate);
 }
+
+/** Returns what the customer of `sale` paid on its date and in its division, in counted `payment_in` entries. */
+export async function sumSameDayPayments(
+  database: SqlDatabase,
+  { customerId, date, division }: Pick<Entry, 'customerId' | 'date' | 'division'>,
+): Promise<number> {
+  const [row] = await database.getAllAsync<{ amount: number | null }>(
+    `SELECT SUM(record ->> '$.amount') AS amount
+     FROM (SELECT entry_key FROM postings
+           WHERE ledger = 'customer' AND subject_id = ? AND date = ? AND division = ?)
+     CROSS JOIN entries USING (entry_key) WHERE kind = 'payment_in'`,
+    [customerId, date, division],
+  );
+  return row?.amount ?? 0;
+}

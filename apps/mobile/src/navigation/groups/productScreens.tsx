@@ -3,12 +3,12 @@ import { PriceLimitsFormScreen } from '../../screens/products/PriceLimitsFormScr
 import { ProductDetailScreen } from '../../screens/products/ProductDetailScreen';
 import { ProductFormScreen } from '../../screens/products/ProductFormScreen';
 import { ProductListScreen } from '../../screens/products/ProductListScreen';
-import type { DetailParams, EntryFormParams, RecordFormParams } from '../params';
+import type { DetailParams, EntryFormParams, ProductDetailParams, RecordFormParams } from '../params';
 import { RootStack } from '../rootStack';
 
 export type ProductParamList = {
   ProductList: undefined;
-  ProductDetail: DetailParams;
+  ProductDetail: ProductDetailParams;
   ProductForm: RecordFormParams | undefined;
   PriceLimitsForm: DetailParams;
   AdjustmentForm: (EntryFormParams & { productId?: string }) | undefined;

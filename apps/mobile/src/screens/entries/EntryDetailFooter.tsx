@@ -8,10 +8,12 @@ import { ButtonRow } from '../../components/basics/ButtonRow';
 import { ClosedPeriodNotice } from '../../components/entries/ClosedPeriodNotice';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { useAction } from '../../components/overlays/useAction';
+import { useSameDayPaymentAmount } from '../../hooks/data/useCustomerSales';
 import type { ListedEntry } from '../../hooks/data/useEntries';
 import { useClosedPeriodIds } from '../../hooks/data/usePeriods';
 import { useSaveWrites } from '../../hooks/data/useSaveWrites';
 import { useSession } from '../../hooks/data/useSession';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 
 /** Edit and Delete where permitted, or the lock of a closed period. */
@@ -24,14 +26,22 @@ export function EntryDetailFooter({ entry }: { entry: ListedEntry }): ReactEleme
   const { runAction } = useAction();
   const saveWrites = useSaveWrites();
   const closedPeriodIds = useClosedPeriodIds();
+  const { formatMoney } = useFormatters();
+  const { data: paymentAmount } = useSameDayPaymentAmount(entry);
   const canEdit = hasGrant(member, division, 'edit');
   const canDelete = hasGrant(member, division, 'delete');
+
+  const describeDelete = (): string => {
+    const message = t('entries.deleteMessage');
+    if (!paymentAmount) return message;
+    return `${message}\n\n${t('sales.sameDayPayment.beforeDelete', { amount: formatMoney(paymentAmount) })}`;
+  };
 
   const confirmDelete = (): Promise<void> =>
     runAction({
       confirmation: {
         title: t('entries.deleteTitle'),
-        message: t('entries.deleteMessage'),
+        message: describeDelete(),
         confirmLabel: t('common.delete'),
         isDestructive: true,
       },

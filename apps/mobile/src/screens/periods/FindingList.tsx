@@ -1,6 +1,7 @@
 import {
   groupBy,
   listApprovableEntryIds,
+  type Division,
   type PeriodFindings,
   type PeriodProblem,
   type PeriodWarning,
@@ -68,12 +69,19 @@ function FindingGroup<Item extends Finding>({
 interface FindingListProps {
   findings: PeriodFindings;
   month: string;
+  division: Division;
   canApprove: boolean;
   onApprove: (entryIds: readonly string[]) => void;
 }
 
 /** The rows under a division: its problems, then its warnings. */
-export function FindingList({ findings, month, canApprove, onApprove }: FindingListProps): ReactElement {
+export function FindingList({
+  findings,
+  month,
+  division,
+  canApprove,
+  onApprove,
+}: FindingListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const approvableIds = listApprovableEntryIds(findings.problems);
@@ -92,6 +100,7 @@ export function FindingList({ findings, month, canApprove, onApprove }: FindingL
     <ProblemRow
       problem={problem}
       month={month}
+      division={division}
       approveButton={
         approvableIds.includes(problem.entityId) &&
         renderApproveButton(t('periods.approve'), [problem.entityId])

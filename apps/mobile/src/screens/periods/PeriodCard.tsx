@@ -70,6 +70,7 @@ export function PeriodCard({ period, closing, isSelected, onSelect }: PeriodCard
         <FindingList
           findings={findings}
           month={period.month}
+          division={period.division}
           canApprove={isOnline && closing.runningStep === null}
           onApprove={(entryIds) => closing.approvePrices(period, entryIds)}
         />

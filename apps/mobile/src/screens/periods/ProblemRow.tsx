@@ -3,6 +3,7 @@ import {
   findPriceViolation,
   getMonthRange,
   getStockUnit,
+  type Division,
   type PeriodProblem,
   type Unit,
 } from '@toshdaftar/domain';
@@ -18,6 +19,7 @@ import { useEntry } from '../../hooks/data/useEntries';
 import { useMonthEndStock } from '../../hooks/data/useMonthPeriods';
 import { useProduct } from '../../hooks/data/useProducts';
 import { useRecordNames } from '../../hooks/data/useRecordNames';
+import { useToday } from '../../hooks/data/useToday';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { SPACING } from '../../theme';
@@ -25,6 +27,7 @@ import { SPACING } from '../../theme';
 interface ProblemRowProps {
   problem: PeriodProblem;
   month: string;
+  division: Division;
   /** Shown beside a price that the owner can approve. */
   approveButton?: ReactNode;
 }
@@ -98,26 +101,34 @@ function PriceLimitRow({ problem, approveButton }: ProblemRowProps): ReactElemen
   );
 }
 
-function NegativeStockRow({ problem: { entityId }, month }: ProblemRowProps): ReactElement {
+function NegativeStockRow({ problem: { entityId }, month, division }: ProblemRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity, formatShortDate } = useFormatters();
-  const { openDetail } = useOpenRecord();
+  const navigation = useNavigation();
+  const today = useToday();
   const product = useProduct(entityId).data;
   const stock = useMonthEndStock(entityId, month).data;
   const stockUnit = product && getStockUnit(product);
+  const { toDate } = getMonthRange(month);
+  const adjustmentDefaults = { date: toDate < today ? toDate : today, division };
   return (
-    <ListRow
-      icon="cube-outline"
-      tone="negative"
-      title={t('periods.problems.negativeStock')}
-      subtitle={joinDetails([
-        formatShortDate(getMonthRange(month).toDate),
-        stock !== undefined && stockUnit && formatQuantity(stock, stockUnit),
-        product?.name,
-      ])}
-      lineCount={3}
-      onPress={() => openDetail('product', entityId)}
-    />
+    <>
+      <ListRow
+        icon="cube-outline"
+        tone="negative"
+        title={t('periods.problems.negativeStock')}
+        subtitle={joinDetails([
+          formatShortDate(toDate),
+          stock !== undefined && stockUnit && formatQuantity(stock, stockUnit),
+          product?.name,
+        ])}
+        lineCount={3}
+        onPress={() => navigation.navigate('ProductDetail', { id: entityId, adjustmentDefaults })}
+      />
+      <AppText variant="secondary" style={styles.underRow}>
+        {t('periods.negativeStockHint')}
+      </AppText>
+    </>
   );
 }
 

@@ -12,11 +12,16 @@ import { RecordMenu } from '../../components/records/RecordMenu';
 import { QueryScreen } from '../../components/states/QueryScreen';
 import { useProduct, type ProductWithStock } from '../../hooks/data/useProducts';
 import { useToday } from '../../hooks/data/useToday';
+import type { ProductDetailParams } from '../../navigation/params';
 import type { ScreenProps } from '../../navigation/types';
 import { ServiceSales, StockMovements } from './ProductEntries';
 import { useAdjustmentDivision } from './useAdjustmentDivision';
 
-function AdjustmentFooter({ product }: { product: ProductWithStock }): ReactElement | null {
+interface ProductDetailProps extends Pick<ProductDetailParams, 'adjustmentDefaults'> {
+  product: ProductWithStock;
+}
+
+function AdjustmentFooter({ product, adjustmentDefaults }: ProductDetailProps): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const chooseDivision = useAdjustmentDivision();
@@ -27,13 +32,13 @@ function AdjustmentFooter({ product }: { product: ProductWithStock }): ReactElem
       <Button
         icon={ENTRY_KIND_ICONS.adjustment.icon}
         label={t('products.adjustStock')}
-        onPress={() => navigate('AdjustmentForm', { productId: product.id, division })}
+        onPress={() => navigate('AdjustmentForm', { productId: product.id, division, ...adjustmentDefaults })}
       />
     </ScreenFooter>
   );
 }
 
-function ProductDetail({ product }: { product: ProductWithStock }): ReactElement {
+function ProductDetail({ product, adjustmentDefaults }: ProductDetailProps): ReactElement {
   const { name, unit, divisionIds } = product;
   const { t } = useTranslation();
   const stockUnit = getStockUnit(product);
@@ -51,7 +56,7 @@ function ProductDetail({ product }: { product: ProductWithStock }): ReactElement
       {stockUnit ? (
         <>
           <StockMovements product={product} stockUnit={stockUnit} />
-          <AdjustmentFooter product={product} />
+          <AdjustmentFooter product={product} adjustmentDefaults={adjustmentDefaults} />
         </>
       ) : (
         <ServiceSales product={product} />
@@ -64,7 +69,7 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
   const { t } = useTranslation();
   return (
     <QueryScreen title={t('terms.entities.product')} query={useProduct(route.params.id)}>
-      {(product) => <ProductDetail product={product} />}
+      {(product) => <ProductDetail product={product} adjustmentDefaults={route.params.adjustmentDefaults} />}
     </QueryScreen>
   );
 }

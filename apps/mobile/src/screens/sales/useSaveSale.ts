@@ -5,6 +5,7 @@ import {
   isOwner,
   keepsPriceOverride,
   parseSaleFields,
+  type Entry,
 } from '@toshdaftar/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import { useConfirmation } from '../../components/overlays/ConfirmProvider';
 import { useChosenProduct, type ChosenProduct } from '../../components/work/useChosenProduct';
 import type { WorkFormProps } from '../../components/work/workForm';
 import { getErrorCode } from '../../hooks/data/errors';
+import { useReadSameDayPaymentAmount } from '../../hooks/data/useCustomerSales';
 import {
   createRecordId,
   StockShortageError,
@@ -27,7 +29,29 @@ import { useToday } from '../../hooks/data/useToday';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePriceText } from './usePriceText';
 
-/** Returns the Save of the sale form, which asks about a price outside the limits and about missing stock. */
+/** Returns a function that asks before an edit of `storedSale` separates it from what may be its paid part. */
+function useSameDayPaymentConfirmation(storedSale: Entry | null): (sale: ParsedEntry) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const requestConfirmation = useConfirmation();
+  const readPaymentAmount = useReadSameDayPaymentAmount();
+
+  return async ({ accountId, customerId }) => {
+    const isPaidNow = accountId !== null;
+    if (!storedSale || (!isPaidNow && customerId === storedSale.customerId)) return true;
+    const paymentAmount = await readPaymentAmount(storedSale);
+    if (paymentAmount === 0) return true;
+    return requestConfirmation({
+      title: t('sales.sameDayPayment.title'),
+      message: t(`sales.sameDayPayment.${isPaidNow ? 'beforePaidNow' : 'beforeCustomerChange'}`, {
+        amount: formatMoney(paymentAmount),
+      }),
+      confirmLabel: t('common.save'),
+    });
+  };
+}
+
+/** Returns the Save of the sale form, which asks about a same-day payment, the price limits and missing stock. */
 export function useSaveSale({ form, data }: WorkFormProps): SubmitFields<ParsedEntry> {
   const { t } = useTranslation();
   const { member } = useSession();
@@ -37,6 +61,7 @@ export function useSaveSale({ form, data }: WorkFormProps): SubmitFields<ParsedE
   const chosen = useChosenProduct(form);
   const requestConfirmation = useConfirmation();
   const saveWrites = useSaveWrites();
+  const confirmSameDayPayment = useSameDayPaymentConfirmation(data.entry);
   const [paymentId] = useState(createRecordId);
 
   const buildWrites = (sale: ParsedEntry): Write[] => {
@@ -90,15 +115,17 @@ export function useSaveSale({ form, data }: WorkFormProps): SubmitFields<ParsedE
     }
   };
 
-  // The write itself decides whether the limits apply: they do to a new or fixed sale, but not to every edit.
   return async (sale) => {
+    if (!(await confirmSameDayPayment(sale))) return 'cancelled';
+    // The write itself decides whether the limits apply: they do to a new or fixed sale, but not to every edit.
     try {
       const priceOverride = data.entry !== null && keepsPriceOverride(data.entry, sale);
       return await saveWithStockCheck({ ...sale, priceOverride });
     } catch (error) {
       const violation = getErrorCode(error) === 'price_limit' && chosen && describeViolation(sale, chosen);
       if (!violation || sale.price === null) throw error;
-      if (!isOwner(member)) throw new FormFieldError('price', violation);
+      if (!isOwner(member))
+        throw new FormFieldError('price', t('sales.priceLimit.needsOwner', { violation }));
       if (!(await confirmOverride(sale.price, chosen, violation))) return 'cancelled';
       return saveWithStockCheck({ ...sale, priceOverride: true });
     }

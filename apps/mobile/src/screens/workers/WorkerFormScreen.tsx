@@ -16,7 +16,9 @@ import { MoneyField, SignedMoneyField } from '../../components/forms/NumberField
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { setFormValue, useAppForm } from '../../components/forms/useAppForm';
+import { FormFieldError } from '../../components/forms/useFormSubmission';
 import { RecordFormLoader, type RecordFormData } from '../../components/records/RecordFormLoader';
+import { getErrorCode, getErrorField } from '../../hooks/data/errors';
 import { buildRecordWrite } from '../../hooks/data/formWrites';
 import { useQueue } from '../../hooks/data/useQueue';
 import { useRecordUsage } from '../../hooks/data/useRecordUsage';
@@ -79,8 +81,16 @@ function WorkerForm({ data }: { data: RecordFormData<WorkerWithWages> }): ReactE
       fields.payBasis !== worker?.payBasis ||
       fields.rate !== worker.rate ||
       form.getValues('effectiveFrom') !== today;
-    // `effectiveFrom` applies only to the terms that are sent with it.
-    await saveWrites([buildRecordWrite('worker', data, fields, hasNewTerms ? ['payBasis', 'rate'] : [])]);
+    try {
+      // `effectiveFrom` applies only to the terms that are sent with it.
+      await saveWrites([buildRecordWrite('worker', data, fields, hasNewTerms ? ['payBasis', 'rate'] : [])]);
+    } catch (error) {
+      // The refusal of a locked opening figure has the same code, but names its field.
+      const changesClosedWages =
+        getErrorCode(error) === 'period_closed' && getErrorField(error) === undefined;
+      if (!changesClosedWages || !hasNewTerms || !worker?.isCounted) throw error;
+      throw new FormFieldError('effectiveFrom', t('workers.closedRateDate'));
+    }
   };
 
   return (
