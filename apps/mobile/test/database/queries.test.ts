@@ -1,3 +1,4 @@
+import { sumSameDayPayments } from '../../src/database/queries/customerSales';
 import { listEntries } from '../../src/database/queries/entries';
 import { listLedgerEntries } from '../../src/database/queries/ledgerEntries';
 import { getLedgerTotalBefore } from '../../src/database/queries/ledgerTotals';
@@ -190,4 +191,17 @@ it('stores the note and the truck plate, with and without spaces, as normalized 
   const rows = await phone.read((database) => database.getAllAsync('SELECT search_text FROM entries', []));
 
   expect(rows).toEqual([{ search_text: 'dlya sherzoda 01 a 123 bc 01a123bc' }]);
+});
+
+it("sums a customer's payments of one day and division exactly", async () => {
+  const { api, customer, buildExpense, buildSale } = createQuarry();
+  const buildPayment = (fields) => buildExpense({ kind: 'payment_in', customerId: customer.id, ...fields });
+  const sale = api.addRecord('entry', buildSale());
+  api.addRecord('entry', buildPayment({ amount: 0.1 }));
+  api.addRecord('entry', buildPayment({ amount: 0.2 }));
+  api.addRecord('entry', buildPayment({ date: '2026-04-14' }));
+  api.addRecord('entry', buildPayment({ division: 'crusher' }));
+  const phone = await startSignedInPhone(api);
+
+  expect(await phone.read(sumSameDayPayments, sale)).toBe(0.3);
 });

@@ -1,4 +1,4 @@
-import type { Entry } from '@toshdaftar/domain';
+import { fromHundredths, type Entry } from '@toshdaftar/domain';
 
 import type { SqlDatabase } from '../sqlDatabase';
 import { NEWEST_FIRST } from './entryPages';
@@ -50,12 +50,10 @@ export async function sumSameDayPayments(
   database: SqlDatabase,
   { customerId, date, division }: Pick<Entry, 'customerId' | 'date' | 'division'>,
 ): Promise<number> {
-  const [row] = await database.getAllAsync<{ amount: number | null }>(
-    `SELECT SUM(record ->> '$.amount') AS amount
-     FROM (SELECT entry_key FROM postings
-           WHERE ledger = 'customer' AND subject_id = ? AND date = ? AND division = ?)
-     CROSS JOIN entries USING (entry_key) WHERE kind = 'payment_in'`,
+  const [row] = await database.getAllAsync<{ total: number | null }>(
+    `SELECT SUM(value) AS total FROM postings
+     WHERE ledger = 'customer_payment' AND subject_id = ? AND date = ? AND division = ?`,
     [customerId, date, division],
   );
-  return row?.amount ?? 0;
+  return fromHundredths(row?.total ?? 0);
 }
