@@ -94,7 +94,9 @@ test(
 
     await saveCreditSale(phone, { qty: '10', price: '70000' });
 
-    await expect(phone.getByRole('alert')).toHaveText('Above the price limit of 60 000 per t');
+    await expect(phone.getByRole('alert')).toHaveText(
+      'Above the price limit of 60 000 per t. Only the owner can approve this price.',
+    );
     await expect(phone.getByRole('textbox', 'Price')).toHaveValue('70 000');
     await pollServerDebt(owner).toBe(0);
   },
