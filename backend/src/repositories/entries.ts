@@ -19,6 +19,9 @@ import type { Tables, UnmappedRow } from '../database/tables';
 import { convertNullable } from './convertNullable';
 import { isInVersionRange, type VersionRange } from './versions';
 
+/** Has no parameter, so that a reused plan can take the partial index of entries. */
+const IS_NOT_DELETED = sql<SqlBool>`not deleted`;
+
 /** Names every field, because rest and spread on so wide a row would take a quarter of a sync page's time. */
 function toEntry(row: UnmappedRow<'entries'>): Entry {
   return {
@@ -132,7 +135,7 @@ export async function listPeriodEntries(
     .where('businessId', '=', businessId)
     .where('division', '=', division)
     .where((eb) => eb.between('date', fromDate, toDate))
-    .where('deleted', '=', false)
+    .where(IS_NOT_DELETED)
     .orderBy('date')
     .orderBy('createdAt')
     .execute();
@@ -149,7 +152,7 @@ export async function hasAnyEntry(database: Database, businessId: string): Promi
     .selectFrom('entries')
     .select('id')
     .where('businessId', '=', businessId)
-    .where('deleted', '=', false)
+    .where(IS_NOT_DELETED)
     .limit(1)
     .executeTakeFirst();
   return row !== undefined;
