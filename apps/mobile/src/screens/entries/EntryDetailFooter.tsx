@@ -27,7 +27,7 @@ export function EntryDetailFooter({ entry }: { entry: ListedEntry }): ReactEleme
   const saveWrites = useSaveWrites();
   const closedPeriodIds = useClosedPeriodIds();
   const { formatMoney } = useFormatters();
-  const { data: paymentAmount } = useSameDayPaymentAmount(entry);
+  const { data: paymentAmount, isLoading } = useSameDayPaymentAmount(entry);
   const canEdit = hasGrant(member, division, 'edit');
   const canDelete = hasGrant(member, division, 'delete');
 
@@ -59,7 +59,8 @@ export function EntryDetailFooter({ entry }: { entry: ListedEntry }): ReactEleme
       </ScreenFooter>
     );
   }
-  if (!canEdit && !canDelete) return null;
+  // Until the payments are read, the Delete dialog would leave out its warning.
+  if (isLoading || (!canEdit && !canDelete)) return null;
   return (
     <ScreenFooter>
       <ButtonRow>
